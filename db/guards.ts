@@ -1,0 +1,29 @@
+import type { Database } from 'better-sqlite3';
+
+export const RETENTION_YEARS = 10;
+
+/** Retention runs to the end of the tenth year after the record's own. */
+const isRetained = (dayColumn: string) =>
+	`substr(old.${dayColumn}, 1, 4) + ${RETENTION_YEARS} >= strftime('%Y', 'now') + 0`;
+
+/** What the database itself refuses, whatever a query says: name, statement, condition. */
+const GUARDS: [name: string, on: string, when?: string][] = [
+	['postings_frozen', 'update on postings'],
+	['postings_retained', 'delete on postings', isRetained('booking_date')],
+	['effects_frozen', 'update on effects'],
+	['effects_retained', 'delete on effects', 'old.posting_id in (select id from postings)'],
+	['events_frozen', 'update on events'],
+	['file_bytes_frozen', 'update on file_bytes'],
+	['file_bytes_retained', 'delete on file_bytes', 'old.file_key in (select id from files)'],
+];
+
+/** Runs at every start, because a migration that rebuilds a table drops its triggers unseen. */
+export function installGuards(sqlite: Database): void {
+	const statements = GUARDS.map(
+		([name, on, when = '1']) => `
+			drop trigger if exists ${name};
+			create trigger ${name} before ${on} when ${when}
+			begin select raise(abort, 'refused by ${name}'); end;`,
+	);
+	sqlite.transaction(() => sqlite.exec(statements.join(''))).immediate();
+}

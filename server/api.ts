@@ -1,0 +1,20 @@
+import { Hono } from 'hono';
+
+import { authRoutes, meRoutes } from './accounts/routes';
+import { businessRoutes } from './business/routes';
+import { itemRoutes } from './catalogue/routes';
+import { customerRoutes } from './customers/routes';
+import { fileRoutes } from './files/routes';
+import { healthRoutes } from './health';
+import type { ApiEnv } from './http/access';
+
+/** Everything under `/api`. The app's typed clients take each subject's routes, not this sum. */
+export const api = new Hono<ApiEnv>();
+
+api.route('/auth', authRoutes);
+api.route('/business', businessRoutes);
+api.route('/customers', customerRoutes);
+api.route('/files', fileRoutes);
+api.route('/health', healthRoutes);
+api.route('/items', itemRoutes);
+api.route('/me', meRoutes);

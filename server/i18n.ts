@@ -1,0 +1,25 @@
+import { createInstance, type i18n as I18n } from 'i18next';
+
+import de from '@/locales/de';
+import en from '@/locales/en';
+
+const resources = { de, en };
+const instances = new Map<string, I18n>();
+
+export const SERVER_LANGUAGES = Object.keys(resources);
+
+/** The app's texts, for errors and mails that the server words. */
+export function i18nFor(language: string): I18n {
+	const known = instances.get(language);
+	if (known) return known;
+	const i18n = createInstance();
+	void i18n.init({
+		resources,
+		lng: language,
+		fallbackLng: 'en',
+		initAsync: false,
+		interpolation: { escapeValue: false },
+	});
+	instances.set(language, i18n);
+	return i18n;
+}

@@ -1,0 +1,40 @@
+import { Command } from 'commander';
+
+import { description, name, version } from '@/package.json';
+
+import { readConfig } from './config';
+import { standInServices } from './demo/standIn';
+import { listen } from './listen';
+import { realServices } from './services';
+
+const SETTINGS = `
+Settings, from the environment:
+  PORT        port to listen on (3000)
+  HOST        address to listen on (127.0.0.1)
+  DATA_DIR    folder of the database (your user's data folder)
+  PUBLIC_URL  address at which customers and staff reach this server
+  SMTP_URL    mail server, such as smtps://user:password@mail.example.org
+  MAIL_FROM   sender address of all mail
+  SIGNUP      "open" lets anyone sign up, "invite" only the first owner and invited people`;
+
+const program = new Command(name).description(description).version(version);
+program.addHelpText('after', SETTINGS);
+
+program
+	.command('serve', { isDefault: true })
+	.description('serve the app and its API')
+	.action(async () => {
+		const config = readConfig(process.env);
+		const address = await listen(realServices(config));
+		console.log(`Freelancer Office runs at ${address}\nIts data is in ${config.dataDir}`);
+	});
+
+program
+	.command('demo')
+	.description('serve an example business from memory; nothing is stored or sent')
+	.action(async () => {
+		const address = await listen(standInServices(readConfig(process.env)));
+		console.log(`The demo runs at ${address}`);
+	});
+
+program.parseAsync().catch((error: Error) => program.error(error.message));

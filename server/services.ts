@@ -1,0 +1,30 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { type Db, openDatabase } from '@/db/connection';
+
+import type { Config } from './config';
+import { type Mailer, smtpMailer } from './mail/mailer';
+
+/** The database and the adapters to the world outside. */
+export interface Services {
+	db: Db;
+	config: Config;
+	isDemo: boolean;
+	clock: () => Date;
+	/** Null where the operator has set up no mail. */
+	mailer: Mailer | null;
+}
+
+export const databaseFile = (config: Config): string => join(config.dataDir, 'office.db');
+
+export function realServices(config: Config): Services {
+	mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
+	return {
+		db: openDatabase(databaseFile(config)),
+		config,
+		isDemo: false,
+		clock: () => new Date(),
+		mailer: config.smtp && smtpMailer(config.smtp),
+	};
+}
