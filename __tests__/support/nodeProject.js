@@ -6,5 +6,7 @@ module.exports = {
 	setupFiles: ['<rootDir>/__tests__/support/nodeSetup.js'],
 	transform: { '\\.(ts|js|mjs)$': '<rootDir>/__tests__/support/esbuildTransform.js' },
 	// The exceptions are published as ES modules only.
-	transformIgnorePatterns: ['/node_modules/(?!(any-ascii|env-paths|is-safe-filename|lib-fints)/)'],
+	transformIgnorePatterns: [
+		'/node_modules/(?!(any-ascii|env-paths|iconv-lite|is-safe-filename|lib-fints)/)',
+	],
 };
