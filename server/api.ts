@@ -1,6 +1,7 @@
 import { Hono } from 'hono';
 
 import { authRoutes, meRoutes } from './accounts/routes';
+import { bankRoutes } from './bank/routes';
 import { businessRoutes } from './business/routes';
 import { itemRoutes } from './catalogue/routes';
 import { customerRoutes } from './customers/routes';
@@ -12,6 +13,7 @@ import type { ApiEnv } from './http/access';
 export const api = new Hono<ApiEnv>();
 
 api.route('/auth', authRoutes);
+api.route('/bank', bankRoutes);
 api.route('/business', businessRoutes);
 api.route('/customers', customerRoutes);
 api.route('/files', fileRoutes);

@@ -3,6 +3,8 @@ import { join } from 'node:path';
 
 import { type Db, openDatabase } from '@/db/connection';
 
+import type { BankConnector } from './bank/connector';
+import { createFintsConnector } from './bank/fints/connector';
 import type { Config } from './config';
 import { type Mailer, smtpMailer } from './mail/mailer';
 
@@ -11,6 +13,8 @@ export interface Services {
 	db: Db;
 	config: Config;
 	isDemo: boolean;
+	/** Null where the operator has set no FinTS product ID. */
+	bank: BankConnector | null;
 	clock: () => Date;
 	/** Null where the operator has set up no mail. */
 	mailer: Mailer | null;
@@ -24,6 +28,7 @@ export function realServices(config: Config): Services {
 		db: openDatabase(databaseFile(config)),
 		config,
 		isDemo: false,
+		bank: config.fintsProductId ? createFintsConnector(config.fintsProductId) : null,
 		clock: () => new Date(),
 		mailer: config.smtp && smtpMailer(config.smtp),
 	};
