@@ -1,0 +1,12 @@
+export { AddressFields, EMPTY_ADDRESS } from './AddressFields';
+export { DateField } from './DateField';
+export { FieldFrame } from './FieldFrame';
+export { Input, SubmitContext } from './Input';
+export { MomentInput } from './MomentInput';
+export { NumberField } from './NumberField';
+export { Select } from './Select';
+export { SelectField } from './SelectField';
+export { SwitchField } from './SwitchField';
+export { TextField } from './TextField';
+export { TimeField } from './TimeField';
+export { Toggle } from './Toggle';

@@ -1,0 +1,19 @@
+import { View } from 'react-native';
+
+import { useSession } from '@/context/SessionContext';
+
+/** Each card fetches its own data. */
+export function HomeCards() {
+	const { isOwner, isOffice } = useSession();
+	return (
+		<View className='gap-4'>
+			{isOwner && null /* bank */}
+
+			{null /* assignments */}
+
+			{isOffice && null /* documents */}
+
+			{isOwner && null /* tax */}
+		</View>
+	);
+}

@@ -1,0 +1,29 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+
+import { confirm } from '@/utils/confirm';
+import { i18n } from '@/utils/i18n';
+
+export const confirmDiscard = () =>
+	confirm({
+		title: i18n.t('discardTitle'),
+		message: i18n.t('discardMessage'),
+		confirmLabel: i18n.t('discard'),
+		isDanger: true,
+	});
+
+/** Asks before the screen, or the browser tab, closes on unsaved input. */
+export function useLeaveGuard(hasUnsavedInput: boolean) {
+	const navigation = useNavigation();
+	usePreventRemove(hasUnsavedInput, async ({ data }) => {
+		if (await confirmDiscard()) navigation.dispatch(data.action);
+	});
+	useEffect(() => {
+		if (!hasUnsavedInput || Platform.OS !== 'web') return;
+		const handleUnload = (event: Event) => event.preventDefault();
+		window.addEventListener('beforeunload', handleUnload);
+		return () => window.removeEventListener('beforeunload', handleUnload);
+	}, [hasUnsavedInput]);
+}

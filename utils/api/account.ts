@@ -1,0 +1,12 @@
+import type { authRoutes, meRoutes } from '@/server/accounts/routes';
+import type { businessRoutes } from '@/server/business/routes';
+import type { healthRoutes } from '@/server/health';
+import { type Answer, hc, transport } from '@/utils/api/client';
+
+export const authApi = hc<typeof authRoutes>('/auth', transport);
+export const businessApi = hc<typeof businessRoutes>('/business', transport);
+export const healthApi = hc<typeof healthRoutes>('/health', transport);
+export const meApi = hc<typeof meRoutes>('/me', transport);
+
+export type Business = Answer<typeof businessApi.index.$get>;
+export type Me = Answer<typeof meApi.index.$get>;

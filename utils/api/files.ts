@@ -1,0 +1,32 @@
+import { apiFetch } from '@/utils/api/client';
+import { appendFile, saveFile } from '@/utils/files/device';
+import type { FileContent, LocalFile } from '@/utils/files/types';
+
+/** Stores the file on the server and resolves to its `fileKey`. */
+export async function uploadFile(file: LocalFile): Promise<string> {
+	const body = new FormData();
+	await appendFile(body, file);
+	const response = await apiFetch('/files', { method: 'POST', body });
+	return (await response.json()).fileKey;
+}
+
+function fileNameIn(disposition: string) {
+	const encoded = /filename\*=UTF-8''([^;]+)/i.exec(disposition)?.[1];
+	return encoded ? decodeURIComponent(encoded) : /filename="([^"]+)"/.exec(disposition)?.[1];
+}
+
+/** The bytes that any route answers with, such as `/files/{fileKey}`. */
+export async function fetchFile(path: string, init?: RequestInit): Promise<FileContent> {
+	const response = await apiFetch(path, init);
+	const [mimeType = ''] = (response.headers.get('Content-Type') ?? '').split(';');
+	const name = fileNameIn(response.headers.get('Content-Disposition') ?? '');
+	return { bytes: new Uint8Array(await response.arrayBuffer()), mimeType, name };
+}
+
+export const filePath = (fileKey: string) => `/files/${fileKey}`;
+
+/** Downloads on the web and shares on Android, under the server's name for it unless given one. */
+export async function downloadFile(path: string, name?: string) {
+	const content = await fetchFile(path);
+	await saveFile({ ...content, name: name ?? content.name });
+}

@@ -1,0 +1,27 @@
+import { useSyncExternalStore } from 'react';
+
+export interface Store<State> {
+	get: () => State;
+	set: (state: State) => void;
+	subscribe: (listener: () => void) => () => void;
+}
+
+/** State that code outside React writes and components read. */
+export function createStore<State>(initial: State): Store<State> {
+	let state = initial;
+	const listeners = new Set<() => void>();
+	return {
+		get: () => state,
+		set: (next) => {
+			state = next;
+			listeners.forEach((listener) => listener());
+		},
+		subscribe: (listener) => {
+			listeners.add(listener);
+			return () => listeners.delete(listener);
+		},
+	};
+}
+
+export const useStore = <State>(store: Store<State>): State =>
+	useSyncExternalStore(store.subscribe, store.get);
