@@ -12,6 +12,7 @@ const GUARDS: [name: string, on: string, when?: string][] = [
 	['postings_retained', 'delete on postings', isRetained('booking_date')],
 	['effects_frozen', 'update on effects'],
 	['effects_retained', 'delete on effects', 'old.posting_id in (select id from postings)'],
+	['documents_retained', 'delete on documents', `old.serial > 0 and ${isRetained('list_date')}`],
 	['events_frozen', 'update on events'],
 	['file_bytes_frozen', 'update on file_bytes'],
 	['file_bytes_retained', 'delete on file_bytes', 'old.file_key in (select id from files)'],

@@ -2,6 +2,7 @@ import { and, eq, getTableName, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { members } from '@/db/tables/accounts';
+import { documents } from '@/db/tables/documents';
 import { files } from '@/db/tables/files';
 import type { Role } from '@/domain/accounts/schemas';
 import { berlinDay, type Day, type Instant } from '@/domain/days';
@@ -47,6 +48,7 @@ const OFFICE_SEES: Limits = {
 
 /** All that a field employee sees; any other table is empty to them. */
 const FIELD_SEES: Limits = {
+	[getTableName(documents)]: (memberId) => eq(documents.memberId, memberId),
 	[getTableName(files)]: (memberId) => eq(files.memberId, memberId),
 	[getTableName(members)]: (memberId) => eq(members.id, memberId),
 };

@@ -1,0 +1,81 @@
+import { supplierKey } from '@/domain/expenses/supplierKey';
+import { vatId } from '@/domain/identifiers';
+
+import { amountsIn, plain } from './printed';
+import type { ReadingContext } from './reading';
+import type { Vote } from './votes';
+
+const LEGAL_FORM =
+	/^(.{2,70}?[ -](?:[Gg]?[Gg]mb[Hh]|GMBH|mbH|AG|UG|KG|[oO]HG|GbR|SE|e\. ?[KV]\.?|eG|Ltd\.?|Limited|Inc\.?|LLC|B\.?V\.?|S\.?A\.?R\.?L\.?)(?: ?[&+] ?C[oO]\.? ?(?:KGaA|KG|[oO]HG))?)(?![\p{L}\d])/u;
+const AUTHORITY =
+	/finanzamt|zollamt|gericht\b|kammer\b|anstalt|behoerde|krankenkasse|berufsgenossenschaft|rentenversicherung|agentur fuer arbeit|^(stadt|gemeinde|landkreis)\b|\w{4,}amt\b/;
+const NOT_A_NAME =
+	/^\W*(\w*rechnung|invoice|quittung|kassen(bon|zettel|beleg)|\w*beleg|gutschrift|mahnung|seite|page|kopie|herrn?|frau|firma|an|tel|fax|datum|www|eur|stylesheet)\b|willkommen|vielen dank|oeffnungszeit|stra(ss|b)e\b|str\.|\d{3}|@|[.!?]$/;
+const THIRD_PARTY = /\biban\b|\bbic\b|bank\b|sparkasse|payment|registergericht|\bhr[ab]\b/;
+
+/** A letterhead may go on with the address or a slogan. */
+const firstPart = (line: string) =>
+	(line.split(/ {2,}| [—–|·•*-] |[|·•]|, /)[0] ?? '').replace(/^[^\p{L}\d]+|[^\p{L}\d.)]+$/gu, '');
+
+function isNameLike(name: string): boolean {
+	const letters = name.match(/\p{L}/gu)?.length ?? 0;
+	return /\p{L}{4}/u.test(name) && letters > name.length * 0.7 && !NOT_A_NAME.test(plain(name));
+}
+
+/** Everything from the salutation of an address to its postcode names the recipient. */
+function withoutRecipient(lines: string[], ownName: string): string[] {
+	const own = supplierKey(ownName);
+	const start = lines.findIndex((line) => /^(herrn?|frau|firma|an|bill to):?$/i.test(line));
+	return lines.filter(
+		(line, index) =>
+			!(start >= 0 && index === start + 1) && !supplierKey(firstPart(line)).startsWith(own),
+	);
+}
+
+export function senderVotes(allLines: string[], { ownName }: ReadingContext): Vote<string>[] {
+	const lines = withoutRecipient(allLines, ownName);
+	const head = lines.slice(0, 8).filter((line) => amountsIn(line).length === 0);
+	const firmIn = (line: string) =>
+		THIRD_PARTY.test(plain(line)) ? [] : (LEGAL_FORM.exec(firstPart(line))?.[1] ?? []);
+	const named = head.flatMap((line) =>
+		AUTHORITY.test(plain(line)) && isNameLike(firstPart(line)) ? firstPart(line) : firmIn(line),
+	);
+	const [first] = head.slice(0, 4).map(firstPart).filter(isNameLike);
+	const [firm] = lines.flatMap(firmIn);
+	const [site] = lines.flatMap(
+		(line) => /\bwww\. ?([a-z][a-z-]{2,})\.[a-z]{2}/.exec(line)?.[1] ?? [],
+	);
+	// A top line that the page repeats elsewhere is a name and no misread logo.
+	const isRepeated = first && lines.filter((line) => plain(line).includes(plain(first))).length > 1;
+	const votes: Vote<string | undefined>[] = [
+		[named[0], 6],
+		[firm, 4],
+		[first, isRepeated ? 5 : 2],
+		[site, 3],
+	];
+	return votes.filter((vote): vote is Vote<string> => vote[0] !== undefined);
+}
+
+/** Only an ID with the right check digit, so a misread one is never kept. */
+export function findVatId(text: string, { ownVatId }: ReadingContext): string | null {
+	const printed = text.match(/\b(DE ?\d{3} ?\d{3} ?\d{3}|[A-Z]{2}[A-Z\d]{8,12})\b(?! ?\d)/g) ?? [];
+	const valid = printed.slice(0, 50).flatMap((one) => vatId.safeParse(one).data ?? []);
+	return valid.find((one) => one !== ownVatId) ?? null;
+}
+
+const NUMBER_LABELS: [string, number][] = [
+	['(?:rechnungs?|gutschrifts?|invoice|receipt|re)[ .-]{0,2}(?:nummer|number|nr|no|#)', 6],
+	['(?:akten|kassen|geschäfts|buchungs)zeichen', 5],
+	['(?:beleg|bon|quittungs?)[ .-]{0,2}(?:nummer|nr)', 4],
+	['^(?:rechnung|invoice|gutschrift)', 3],
+];
+
+export const numberVotes = (lines: string[]): Vote<string>[] =>
+	NUMBER_LABELS.flatMap(([label, weight]) => {
+		const pattern = new RegExp(
+			`(?:${label})[ .:#]*((?=[\\w/.-]*\\d)\\w[\\w/.-]{0,38}\\w|\\d)`,
+			'i',
+		);
+		const [number] = lines.flatMap((line) => pattern.exec(line)?.[1] ?? []);
+		return number && !/^\d\d\.\d\d\.\d+$/.test(number) ? [[number, weight] as Vote<string>] : [];
+	});

@@ -1,0 +1,44 @@
+import { type Cents, toDecimal } from '@/domain/money';
+import { findDuplicate } from '@/server/expenses/duplicates';
+import { paymentsOf } from '@/server/expenses/expenseJournal';
+import type { Scope } from '@/server/records/scope';
+
+import type { Document } from './documents';
+
+const decimalOrNull = (cents: Cents | null) => (cents === null ? null : toDecimal(cents));
+
+/** A document in a list. */
+export function documentView(document: Document) {
+	const { id, version, createdAt, status, failure, fileKey, fileName, supplier } = document;
+	const { supplierId, number, docDate, currency, deadlines, booking, gross, openTotal } = document;
+	return {
+		...{ id, version, createdAt, status, failure, fileKey, fileName, supplier },
+		...{ supplierId, number, docDate, currency, deadlines },
+		kind: document.kind ?? 'other',
+		category: booking?.category ?? null,
+		gross: decimalOrNull(gross),
+		vat: decimalOrNull(document.vat),
+		paidTotal: toDecimal(booking && gross !== null ? gross - openTotal : 0),
+		openTotal: toDecimal(openTotal),
+		isRetained: document.serial !== null,
+	};
+}
+
+export type DocumentView = ReturnType<typeof documentView>;
+
+export function documentDetail(scope: Scope, document: Document) {
+	const duplicate = findDuplicate(scope, document);
+	return {
+		...documentView(document),
+		booking: document.booking,
+		payments: paymentsOf(scope, document).map(({ id, date, amount, via, ...payment }) => ({
+			...{ id, date, via, amount: toDecimal(amount) },
+			isWithBooking: payment.isWithBooking,
+			isMatched: payment.bankTxId !== null,
+		})),
+		/** A booked expense that looks like the same purchase. It warns, and blocks nothing. */
+		duplicateOf: duplicate ? documentView(duplicate) : null,
+	};
+}
+
+export type DocumentDetail = ReturnType<typeof documentDetail>;
