@@ -10,10 +10,14 @@ import { expenseRoutes, movementRoutes, supplierRoutes } from './expenses/routes
 import { fileRoutes } from './files/routes';
 import { healthRoutes } from './health';
 import type { ApiEnv } from './http/access';
+import { assignmentRoutes } from './team/assignments/routes';
+import { memberRoutes } from './team/members/routes';
+import { timeEntryRoutes } from './team/time/routes';
 
 /** Everything under `/api`. The app's typed clients take each subject's routes, not this sum. */
 export const api = new Hono<ApiEnv>();
 
+api.route('/assignments', assignmentRoutes);
 api.route('/auth', authRoutes);
 api.route('/bank', bankRoutes);
 api.route('/business', businessRoutes);
@@ -24,5 +28,7 @@ api.route('/files', fileRoutes);
 api.route('/health', healthRoutes);
 api.route('/items', itemRoutes);
 api.route('/me', meRoutes);
+api.route('/members', memberRoutes);
+api.route('/time-entries', timeEntryRoutes);
 api.route('/movements', movementRoutes);
 api.route('/suppliers', supplierRoutes);

@@ -44,6 +44,8 @@ export const members = sqliteTable(
 		role: text().$type<Role>().notNull(),
 		hourlyRate: integer(),
 		personnelNo: integer(),
+		wageType: integer(),
+		isSalaried: boolean().notNull().default(false),
 		active: boolean().notNull(),
 	},
 	(table) => [index('members_business').on(table.businessId)],

@@ -4,6 +4,7 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { members } from '@/db/tables/accounts';
 import { documents } from '@/db/tables/documents';
 import { files } from '@/db/tables/files';
+import { assignments, devices, timeEntries } from '@/db/tables/team';
 import type { Role } from '@/domain/accounts/schemas';
 import { berlinDay, type Day, type Instant } from '@/domain/days';
 import type { Services } from '@/server/services';
@@ -41,16 +42,23 @@ export type BusinessTable = SQLiteTable & { businessId: SQLiteColumn };
 
 type Limits = Record<string, (memberId: string) => SQL>;
 
+export const isAssignedTo = (memberId: string): SQL =>
+	sql`exists (select 1 from json_each(${assignments.memberIds}) where value = ${memberId})`;
+
 /** What narrows a table for office staff; they see the whole of any other. */
 const OFFICE_SEES: Limits = {
 	[getTableName(files)]: () => eq(files.isOwnerOnly, false),
+	[getTableName(timeEntries)]: (memberId) => eq(timeEntries.memberId, memberId),
 };
 
 /** All that a field employee sees; any other table is empty to them. */
 const FIELD_SEES: Limits = {
+	[getTableName(assignments)]: isAssignedTo,
+	[getTableName(devices)]: (memberId) => eq(devices.memberId, memberId),
 	[getTableName(documents)]: (memberId) => eq(documents.memberId, memberId),
 	[getTableName(files)]: (memberId) => eq(files.memberId, memberId),
 	[getTableName(members)]: (memberId) => eq(members.id, memberId),
+	[getTableName(timeEntries)]: (memberId) => eq(timeEntries.memberId, memberId),
 };
 
 function limitByRole({ role, memberId }: Scope, table: BusinessTable): SQL | undefined {
