@@ -1,5 +1,14 @@
 import type { VatRate } from '@/domain/fields';
-import { type Cents, negate, split, sum, unpackGross, vatOnNet } from '@/domain/money';
+import {
+	type Cents,
+	negate,
+	split,
+	sum,
+	toCents,
+	toDecimal,
+	unpackGross,
+	vatOnNet,
+} from '@/domain/money';
 
 import { rateOfSale, SALE_CASES, type SaleCase } from './taxCases';
 
@@ -66,3 +75,18 @@ export function shareOfBlock(block: Block, gross: Cents): Block {
 	);
 	return toBlock(block.rates.map(({ taxCase }, index) => fromGross(taxCase, shares[index] ?? 0)));
 }
+
+const amountsToWire = ({ net, vat, gross }: Amounts) => ({
+	net: toDecimal(net),
+	vat: toDecimal(vat),
+	gross: toDecimal(gross),
+});
+
+/** A block as the API spells it, in decimal strings. */
+export const blockToWire = (block: Block) => ({
+	rates: block.rates.map((rate) => ({ ...rate, ...amountsToWire(rate) })),
+	...amountsToWire(block),
+});
+
+export const blockFromWire = ({ rates }: ReturnType<typeof blockToWire>): Block =>
+	toBlock(rates.map(({ taxCase, net, vat }) => rateAmounts(taxCase, toCents(net), toCents(vat))));

@@ -35,7 +35,7 @@ const lineBase = z.object({
 	sourceLineId: optional(lineId),
 });
 
-const itemLineInput = lineBase.extend({
+export const itemLineInput = lineBase.extend({
 	kind: z.literal('item').default('item'),
 	itemId: optional(id),
 	qty: quantity,
