@@ -16,6 +16,8 @@ const GUARDS: [name: string, on: string, when?: string][] = [
 	['events_frozen', 'update on events'],
 	['file_bytes_frozen', 'update on file_bytes'],
 	['file_bytes_retained', 'delete on file_bytes', 'old.file_key in (select id from files)'],
+	['tax_returns_frozen', 'update on tax_returns', "old.status = 'submitted'"],
+	['tax_returns_retained', 'delete on tax_returns', isRetained('submitted_at')],
 ];
 
 /** Runs at every start, because a migration that rebuilds a table drops its triggers unseen. */

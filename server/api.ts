@@ -13,6 +13,7 @@ import type { ApiEnv } from './http/access';
 import { assignmentRoutes } from './team/assignments/routes';
 import { memberRoutes } from './team/members/routes';
 import { timeEntryRoutes } from './team/time/routes';
+import { taxRoutes } from './tax/routes';
 
 /** Everything under `/api`. The app's typed clients take each subject's routes, not this sum. */
 export const api = new Hono<ApiEnv>();
@@ -32,3 +33,4 @@ api.route('/members', memberRoutes);
 api.route('/time-entries', timeEntryRoutes);
 api.route('/movements', movementRoutes);
 api.route('/suppliers', supplierRoutes);
+api.route('/tax', taxRoutes);

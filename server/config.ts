@@ -5,6 +5,8 @@ import * as z from 'zod';
 
 import { optional } from '@/domain/fields';
 
+import { readEricSettings } from './tax/eric/settings';
+
 const environment = z
 	.object({
 		PORT: optional(z.coerce.number().int().min(0).max(65_535)),
@@ -34,6 +36,7 @@ export function readConfig(source: Record<string, string | undefined>) {
 		host,
 		dataDir: resolve(env.DATA_DIR ?? envPaths('freelancer-office', { suffix: '' }).data),
 		fintsProductId: env.FINTS_PRODUCT_ID ?? null,
+		eric: readEricSettings(source),
 		publicUrl: env.PUBLIC_URL?.replace(/\/+$/, '') ?? null,
 		smtp: env.SMTP_URL && env.MAIL_FROM ? { url: env.SMTP_URL, from: env.MAIL_FROM } : null,
 		isSignupOpen: env.SIGNUP ? env.SIGNUP === 'open' : isLoopback(host) && !env.PUBLIC_URL,

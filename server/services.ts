@@ -7,6 +7,8 @@ import type { BankConnector } from './bank/connector';
 import { createFintsConnector } from './bank/fints/connector';
 import type { Config } from './config';
 import { type Mailer, smtpMailer } from './mail/mailer';
+import { ericFiling } from './tax/eric/ericFiling';
+import type { TaxFiling } from './tax/filing';
 
 /** The database and the adapters to the world outside. */
 export interface Services {
@@ -18,6 +20,8 @@ export interface Services {
 	clock: () => Date;
 	/** Null where the operator has set up no mail. */
 	mailer: Mailer | null;
+	/** Null where the operator has installed no ERiC. */
+	taxFiling: TaxFiling | null;
 }
 
 export const databaseFile = (config: Config): string => join(config.dataDir, 'office.db');
@@ -31,5 +35,6 @@ export function realServices(config: Config): Services {
 		bank: config.fintsProductId ? createFintsConnector(config.fintsProductId) : null,
 		clock: () => new Date(),
 		mailer: config.smtp && smtpMailer(config.smtp),
+		taxFiling: config.eric && ericFiling(config.eric),
 	};
 }

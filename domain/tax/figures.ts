@@ -5,8 +5,8 @@ import { type Cents, toDecimal } from '@/domain/money';
 export type Kz = `kz${number}`;
 export type Figures = Record<Kz, Cents>;
 
-/** One effect of the journal, or the sum of several with the same role and tax case. */
-export type EffectSum = Pick<Effect, 'role' | 'taxCase' | 'net' | 'vat'>;
+/** One effect of the journal, or the sum of several with the same tax case and, for the EÜR, role. */
+export type EffectSum = Pick<Effect, 'taxCase' | 'net' | 'vat'> & Partial<Pick<Effect, 'role'>>;
 
 /** What one effect adds to which fields. Totals and their lists of documents both use it. */
 export type Shares = (effect: EffectSum) => [Kz, Cents][];

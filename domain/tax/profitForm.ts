@@ -24,7 +24,7 @@ const between = (first: number, last: number) =>
 	PROFIT_KEYS.filter((kz) => PROFIT_LINES[kz] >= first && PROFIT_LINES[kz] <= last);
 
 /** The part of a meal that is not deductible is declared, but is no cost. */
-export const PROFIT_SECTIONS = {
+const PROFIT_SECTIONS = {
 	income: between(1, PROFIT_LINES.kz159 - 1),
 	costs: between(PROFIT_LINES.kz159 + 1, PROFIT_LINES.kz199 - 1).filter((kz) => kz !== 'kz165'),
 	other: ['kz165', 'kz122', 'kz123'],
@@ -83,7 +83,7 @@ function revenueField(taxCase: TaxCase | null): ProfitKz {
 /** VAT that the buyer owes is no money paid to the supplier, so only billed VAT has a share. */
 export const profitShares: Shares = ({ role, taxCase, net, vat }) => {
 	if (role === 'vatPrepayment') return [net < 0 ? ['kz141', negate(net)] : ['kz186', net]];
-	const kz = role === 'revenue' ? revenueField(taxCase) : NET_FIELDS[role];
+	const kz = role === 'revenue' ? revenueField(taxCase) : role && NET_FIELDS[role];
 	const shares: [Kz, Cents][] = kz ? [[kz, net]] : [];
 	if (taxCase === 'vat19' || taxCase === 'vat7') shares.push(['kz140', vat]);
 	if (taxCase === 'input19' || taxCase === 'input7') shares.push(['kz185', vat]);
@@ -98,8 +98,14 @@ export function profitFigures(effects: EffectSum[]): Figures {
 	return { ...figures, kz159: income, kz199: costs, kz219: income - costs };
 }
 
-/** The lines worth printing: those with an amount, and the three totals. */
-export const filledLines = (figures: Figures): ProfitKz[] =>
-	PROFIT_KEYS.filter((kz) => figureOf(figures, kz) !== 0 || isProfitTotal(kz));
-
-export const isProfitTotal = (kz: Kz): boolean => ['kz159', 'kz199', 'kz219'].includes(kz);
+/** The statement as it is shown and printed: only lines with an amount, over their totals. */
+export function profitSections(figures: Record<Kz, Cents | string>) {
+	const filled = (keys: ProfitKz[]) => keys.filter((kz) => Number(figures[kz]) !== 0);
+	const sections = [
+		{ name: 'income', lines: filled(PROFIT_SECTIONS.income), total: 'kz159' },
+		{ name: 'costs', lines: filled(PROFIT_SECTIONS.costs), total: 'kz199' },
+		{ name: 'result', lines: [], total: 'kz219' },
+		{ name: 'other', lines: filled(PROFIT_SECTIONS.other), total: null },
+	] as const;
+	return sections.filter(({ lines, total }) => total ?? lines.length > 0);
+}

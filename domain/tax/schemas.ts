@@ -24,7 +24,6 @@ export const period = z.string().trim().toUpperCase().regex(PERIOD_PATTERN, says
 
 const year = z.string().regex(/^20\d\d$/, says('taxPeriod'));
 export const yearQuery = z.object({ year: year.optional() });
-export const yearParam = z.object({ year });
 
 export const taxReturnInput = z
 	.object({ kind: z.enum(RETURN_KINDS), period, ...withId })
