@@ -1,0 +1,1 @@
+export { TaxesHub as default } from '@/components/TaxesHub';

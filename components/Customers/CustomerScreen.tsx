@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Columns } from '@/components/Columns';
+import { Figure } from '@/components/Figure';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { useCustomer } from '@/hooks/useCustomers';
+import { useFormat } from '@/hooks/useFormat';
+
+import { CustomerFacts } from './CustomerFacts';
+import { CustomerMenu } from './CustomerMenu';
+
+interface CustomerScreenProps {
+	id: string;
+}
+
+export function CustomerScreen({ id }: CustomerScreenProps) {
+	const { t } = useTranslation(['customers', 'checks']);
+	const format = useFormat();
+	const query = useCustomer(id);
+	return (
+		<Screen
+			title={query.data?.name ?? t('checks:fields.customer')}
+			backTo='/customers'
+			actions={query.data && <CustomerMenu customer={query.data} />}>
+			<QueryView query={query}>
+				{(customer) => (
+					<Columns
+						isEven
+						main={
+							<>
+								<Card>
+									{customer.archived && <Badge label={t('archived')} />}
+									<View className='flex-row flex-wrap gap-x-10 gap-y-2'>
+										<Figure label={t('balance')} value={format.money(customer.balance)} />
+										<Figure
+											label={t('overdue')}
+											value={format.money(customer.overdueTotal)}
+											tone={Number(customer.overdueTotal) > 0 ? 'danger' : 'ink'}
+										/>
+									</View>
+									<View className='flex-row flex-wrap gap-2'>
+										<Button
+											label={t('newQuote')}
+											href={`/sales/new?type=quote&customerId=${id}`}
+											className='grow'
+										/>
+										<Button
+											variant='outlined'
+											label={t('newInvoice')}
+											href={`/sales/new?type=invoice&customerId=${id}`}
+											className='grow'
+										/>
+									</View>
+								</Card>
+								<CustomerFacts customer={customer} />
+							</>
+						}
+						side={null}
+					/>
+				)}
+			</QueryView>
+		</Screen>
+	);
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { useSession } from '@/context/SessionContext';
+import { useServerInfo } from '@/hooks/useServerInfo';
+import { signOut } from '@/utils/session';
+
+export function AccountCard() {
+	const { t } = useTranslation(['account', 'checks']);
+	const { user, business } = useSession();
+	return (
+		<Card title={t('account')} icon='person-circle-outline'>
+			<Row label={t('checks:fields.email')} value={user?.email} />
+			<Row label={t('checks:fields.business')} value={business?.name} />
+			<Row label={t('version')} value={useServerInfo()?.version} />
+			<Button variant='outlined' icon='log-out-outline' label={t('signOut')} onPress={signOut} />
+		</Card>
+	);
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { Columns } from '@/components/Columns';
+import { LinkCard } from '@/components/LinkCard';
+import { Screen } from '@/components/Screen';
+import { useSession } from '@/context/SessionContext';
+
+import { AccountCard } from './AccountCard';
+import { AppearanceCard } from './AppearanceCard';
+
+export function SettingsScreen() {
+	const { t } = useTranslation(['account', 'common', 'checks']);
+	const { isOwner } = useSession();
+	const main = (
+		<>
+			{isOwner && (
+				<LinkCard
+					href='/settings/business'
+					icon='business'
+					title={t('checks:fields.business')}
+					description={t('business.summary')}
+				/>
+			)}
+			<AppearanceCard />
+		</>
+	);
+	const side = (
+		<>
+			<AccountCard />
+		</>
+	);
+	return (
+		<Screen title={t('common:modules.settings')}>
+			<Columns isEven main={main} side={side} />
+		</Screen>
+	);
+}
