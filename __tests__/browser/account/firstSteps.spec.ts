@@ -25,7 +25,7 @@ test('check 1: a new account sets up its business and finds an empty Home', asyn
 		'Company name': 'Malerbetrieb Yılmaz',
 		'Street and number': 'Farbgasse 4',
 		Postcode: '80331',
-		City: 'München',
+		Town: 'München',
 		'Tax number (Steuernummer)': '198/113/10010',
 		IBAN: 'DE02 1203 0000 0000 2020 52',
 	});
@@ -46,7 +46,7 @@ test('a customer is created, found, edited, archived and deleted', async ({ page
 		Name: 'Familie Öztürk',
 		'Street and number': 'Lindenweg 12',
 		Postcode: '01067',
-		City: 'Dresden',
+		Town: 'Dresden',
 		'E-mail': 'post@example.org',
 	});
 	await takeShots(page, 'customer-dialog');
@@ -54,7 +54,7 @@ test('a customer is created, found, edited, archived and deleted', async ({ page
 	await expect(page.getByRole('heading', { name: 'Familie Öztürk' })).toBeVisible();
 
 	await press(page, 'Edit');
-	await fill(page, { City: 'Meißen' });
+	await fill(page, { Town: 'Meißen' });
 	await press(page, 'Close');
 	await expect(page.getByText('Discard your changes?')).toBeVisible();
 	await press(page, 'Cancel');

@@ -47,7 +47,7 @@ export async function addMember(request, owner, role, name?: string) {
 
 /** The next `page.goto` opens the app as this user. */
 export async function signInAs(page, { token }, origin = '') {
-	await page.goto(`${origin}/api/health`);
+	await page.goto(`${origin}/metadata.json`);
 	await page.evaluate((value) => localStorage.setItem('token', value), token);
 }
 
