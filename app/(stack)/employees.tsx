@@ -1,0 +1,5 @@
+import { EmployeesScreen } from '@/components/Employees/EmployeesScreen';
+
+export default function Employees() {
+	return <EmployeesScreen />;
+}

@@ -1,0 +1,5 @@
+import { TimeScreen } from '@/components/Time/TimeScreen';
+
+export default function Time() {
+	return <TimeScreen />;
+}

@@ -1,0 +1,13 @@
+import type { assignmentRoutes } from '@/server/team/assignments/routes';
+import type { memberRoutes } from '@/server/team/members/routes';
+import type { timeEntryRoutes } from '@/server/team/time/routes';
+
+import { hc, transport } from './client';
+
+export type { AssignmentView as Assignment } from '@/server/team/assignments/assignments';
+export type { MemberView as Member } from '@/server/team/members/members';
+export type { TimeEntryView as TimeEntry } from '@/server/team/time/entries';
+
+export const assignmentsApi = hc<typeof assignmentRoutes>('/assignments', transport);
+export const membersApi = hc<typeof memberRoutes>('/members', transport);
+export const timeEntriesApi = hc<typeof timeEntryRoutes>('/time-entries', transport);
