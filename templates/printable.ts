@@ -12,9 +12,13 @@ const hasGlyph = (character: string) => IN_A_FONT.test(character) && !FORBIDDEN.
 export const firstUnprintable = (text: string): string | undefined =>
 	text.match(BEYOND_LATIN)?.find((character) => !hasGlyph(character) && !INVISIBLE.test(character));
 
+// Arabic script needs its joiners. Any other invisible sign would merge into the glyph before it
+// and spoil copying text out of the PDF.
+const NEEDLESS = /(?!(?<=\p{Script=Arabic})[\u200c\u200d])\p{Default_Ignorable_Code_Point}/gu;
+
 /** Typst refuses a whole PDF over one missing glyph, so such a character becomes a mark. */
 export const toPrintable = (text: string): string =>
-	text.replace(/[\t\r]/g, ' ').replace(BEYOND_LATIN, (character) => {
-		if (hasGlyph(character)) return character;
-		return INVISIBLE.test(character) ? '' : '\ufffd';
-	});
+	text
+		.replace(/[\t\r]/g, ' ')
+		.replace(NEEDLESS, '')
+		.replace(BEYOND_LATIN, (character) => (hasGlyph(character) ? character : '\ufffd'));

@@ -22,6 +22,8 @@
     lang: lang,
   )
   set par(leading: 0.62em, spacing: 1.3em)
+  // Marks where a long word may break. Left in, it would spoil copying text out of the PDF.
+  show "\u{200B}": box()
   body
 }
 

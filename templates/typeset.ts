@@ -53,6 +53,6 @@ export async function typeset(
 		return compile(typst, template, data);
 	} finally {
 		typst.resetShadow();
-		typst.evictCache(10);
+		typst.evictCache(3);
 	}
 }

@@ -13,17 +13,30 @@
   caption(grid(columns: (1fr, auto), gutter: 8mm, name, title))
 }
 
-#let footer(columns, accent) = block(width: 165mm, stroke: (top: 0.6pt + accent.rule), inset: (top: 2.5mm), {
-  set text(size: 6.8pt, fill: muted)
-  set par(leading: 0.55em)
-  let widths = columns.map(lines => calc.clamp(calc.max(..lines.map(str.len)), 20, 36) * 1fr)
-  grid(columns: widths, column-gutter: 4mm, ..columns.map(lines => lines.join("\n")))
-})
+// From the footer's rule to the edge of the paper. Counted generously, since measuring is slow.
+#let footer-height(columns) = {
+  let per-line = 128 / columns.len()
+  let count(lines) = lines.map(line => calc.ceil(line.clusters().len() / per-line)).sum()
+  calc.max(..columns.map(count)) * 3mm + 11mm
+}
+
+#let footer(columns, accent) = place(bottom + left, dx: 25mm, block(
+  width: 165mm,
+  height: footer-height(columns),
+  stroke: (top: 0.6pt + accent.rule),
+  inset: (top: 2.5mm),
+  {
+    set align(top)
+    set text(size: 6.5pt, fill: muted)
+    set par(leading: 0.55em)
+    grid(columns: columns.map(_ => 1fr), column-gutter: 2mm, ..columns.map(lines => lines.join("\n")))
+  },
+))
 
 // The window of an envelope shows 45 mm to 90 mm from the top; the address starts at 62.7 mm.
 #let address-field(sender, recipient) = {
   let is-long = recipient.len() > 4 or recipient.any(line => line.clusters().len() > 42)
-  block(height: 15.5mm, below: 2.7mm, align(bottom, text(size: 6.5pt, fill: muted, sender.join("\u{200E} · "))))
+  block(height: 15.5mm, below: 2.7mm, align(bottom, text(size: 6.5pt, fill: muted, sender.map(box).join(" · "))))
   set text(size: if is-long { 9pt } else { 10.5pt })
   par(leading: 0.55em, recipient.join("\n"))
 }

@@ -28,7 +28,8 @@ export function giroCodeText(letter: Letter): string | null {
 
 /** One path of whole runs, since a shape per module would take longer to set than the letter. */
 export function qrCodeSvg(text: string): string {
-	const { data, size } = encode(text, { ecc: 'M', border: 4 });
+	// Readers take any of the eight masks, and trying them all would cost two milliseconds.
+	const { data, size } = encode(text, { ecc: 'M', border: 4, maskPattern: 2 });
 	const runs = data.flatMap((modules, y) =>
 		Array.from(
 			modules.map(Number).join('').matchAll(/1+/g),
