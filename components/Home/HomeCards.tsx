@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { TaxDeadlineCard } from '@/components/Taxes/TaxDeadlineCard';
 import { useSession } from '@/context/SessionContext';
 
 /** Each card fetches its own data. */
@@ -13,7 +14,7 @@ export function HomeCards() {
 
 			{isOffice && null /* documents */}
 
-			{isOwner && null /* tax */}
+			{isOwner && <TaxDeadlineCard />}
 		</View>
 	);
 }

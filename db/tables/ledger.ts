@@ -31,6 +31,9 @@ export const postings = sqliteTable(
 	},
 	(table) => [
 		index('postings_date').on(table.businessId, table.bookingDate),
+		index('postings_private')
+			.on(table.businessId, table.bookingDate)
+			.where(sql`account = 'privateDeposit' or contra = 'privateDeposit'`),
 		index('postings_source').on(table.sourceId),
 		index('postings_reversal')
 			.on(table.reversalOf)

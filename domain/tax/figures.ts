@@ -1,6 +1,8 @@
 import type { Effect } from '@/domain/ledger/postings';
 import { type Cents, toDecimal } from '@/domain/money';
 
+import type { ReturnKind } from './periods';
+
 /** A field of an official form, by its Kennzahl. */
 export type Kz = `kz${number}`;
 export type Figures = Record<Kz, Cents>;
@@ -12,6 +14,9 @@ export type EffectSum = Pick<Effect, 'taxCase' | 'net' | 'vat'> & Partial<Pick<E
 export type Shares = (effect: EffectSum) => [Kz, Cents][];
 
 export const figureOf = (figures: Figures, kz: Kz): Cents => figures[kz] ?? 0;
+
+/** What a return comes to: the VAT left to pay, or the profit. */
+export const resultKeyOf = (kind: ReturnKind): Kz => (kind === 'pnl' ? 'kz219' : 'kz83');
 
 export const numberOf = (kz: Kz): number => Number(kz.slice(2));
 

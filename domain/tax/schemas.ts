@@ -51,11 +51,13 @@ export const taxSettings = z.object({
 export type TaxSettings = z.infer<typeof taxSettings>;
 export const taxSettingsPatch = patchOf(taxSettings);
 
-export const transferTicket = z
+const transferTicket = z
 	.string()
 	.max(200)
 	.overwrite((value) => value.replace(/\s/g, ''))
 	.regex(/^[A-Za-z\d][\w-]{4,63}$/, says('transferTicket'));
+
+export const ticketInput = z.object({ transferTicket });
 
 /** Either the ticket of a return filed in Mein ELSTER, or what sending it from here needs. */
 export const submission = z.object({

@@ -4,7 +4,7 @@ import { type Cents, sum, vatOnNet } from '@/domain/money';
 import { addUp, type EffectSum, figureOf, type Figures, type Kz, type Shares } from './figures';
 
 /** The fields of the Umsatzsteuer-Voranmeldung that the journal can fill, in the form's order. */
-export const VAT_SECTIONS = {
+const VAT_SECTIONS = {
 	sales: ['kz81', 'kz86', 'kz87', 'kz41', 'kz43', 'kz48', 'kz60', 'kz21', 'kz45'],
 	purchases: ['kz89', 'kz93', 'kz46', 'kz47', 'kz84', 'kz85'],
 	deductions: ['kz66', 'kz61', 'kz67', 'kz39'],
@@ -96,3 +96,9 @@ export function roundingGap(effects: EffectSum[]): Cents {
 /** Whether any VAT is owed or taken back, which makes even a small business file (§ 18 (4a) UStG). */
 export const holdsVat = (figures: Figures): boolean =>
 	VAT_KEYS.some((kz) => (RATE_OF_BASE[kz] || !isBase(kz)) && figureOf(figures, kz) !== 0);
+
+/** The return as it is shown: only the fields with an amount, under their headings. */
+export const vatSections = (figures: Record<Kz, Cents | string>) =>
+	(['sales', 'purchases', 'deductions'] as const)
+		.map((name) => ({ name, lines: VAT_SECTIONS[name].filter((kz) => Number(figures[kz]) !== 0) }))
+		.filter(({ lines }) => lines.length > 0);

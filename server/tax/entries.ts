@@ -1,16 +1,24 @@
 import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 
 import { effects, postings } from '@/db/tables/ledger';
+import type { Day } from '@/domain/days';
 import type { ListQuery } from '@/domain/fields';
-import { negate, toDecimal } from '@/domain/money';
+import { type Cents, negate, toDecimal } from '@/domain/money';
 import type { EffectSum, Kz, Shares } from '@/domain/tax/figures';
 import { kindOf, type Period } from '@/domain/tax/periods';
-import { listPage, mapPage } from '@/server/records/pages';
+import { listPage, mapPage, type Page } from '@/server/records/pages';
 import type { RecordTable } from '@/server/records/records';
 import type { Scope } from '@/server/records/scope';
 
 import { returnsOf } from './returns';
-import { type DaySum, READINGS, sumsOf } from './sums';
+import { type DaySum, privateDepositsIn, READINGS, sumsOf } from './sums';
+
+interface JournalRow {
+	id: string;
+	postingId: number;
+	date: Day;
+	cents: Cents;
+}
 
 const shareIn = (figure: Kz, sharesOf: Shares, effect: EffectSum) =>
 	sharesOf(effect).find(([kz]) => kz === figure)?.[1];
@@ -42,40 +50,49 @@ function postingsById(scope: Scope, ids: number[]) {
 	return new Map(rows.map((posting) => [posting.id, posting]));
 }
 
-/** The journal's rows behind one figure, by date, each leading to its document. */
-export function listEntries(scope: Scope, period: Period, query: ListQuery & { figure: Kz }) {
+type EntriesQuery = ListQuery & { figure: Kz };
+
+// `listPage` asks for a record's id and version, but pages without them.
+const pageable = <Table>(table: Table) => table as Table & RecordTable;
+
+function effectRows(scope: Scope, period: Period, query: EntriesQuery): Page<JournalRow> {
 	const { date, sharesOf } = READINGS[kindOf(period)];
 	const groups = sumsOf(scope, period).filter(
 		(group) => shareIn(query.figure, sharesOf, group) !== undefined,
 	);
-	const where = and(
-		inArray(date, [...new Set(groups.map((group) => group.date))]),
-		isOfAny(groups),
-	);
-	// Paging needs neither an id nor a version.
-	const page = listPage(scope, effects as typeof effects & RecordTable, query, {
-		sort: date,
-		where,
-	});
+	const days = [...new Set(groups.map((group) => group.date))];
+	const where = and(inArray(date, days), isOfAny(groups));
+	return mapPage(listPage(scope, pageable(effects), query, { sort: date, where }), (effect) => ({
+		id: [effect.postingId, effect.role, effect.taxCase, effect.net].join(),
+		postingId: effect.postingId,
+		date: (kindOf(period) === 'pnl' ? effect.cashDate : effect.taxDate) ?? '',
+		cents: amountIn(query.figure, sharesOf, effect),
+	}));
+}
+
+function depositRows(scope: Scope, year: Period, query: EntriesQuery): Page<JournalRow> {
+	const options = { sort: postings.bookingDate, where: privateDepositsIn(year) };
+	return mapPage(listPage(scope, pageable(postings), query, options), (posting) => ({
+		id: String(posting.id),
+		postingId: posting.id,
+		date: posting.bookingDate,
+		cents: posting.account === 'privateDeposit' ? negate(posting.amount) : posting.amount,
+	}));
+}
+
+/** The journal's rows behind one figure, by date, each leading to its document. */
+export function listEntries(scope: Scope, period: Period, query: EntriesQuery) {
+	const page = (query.figure === 'kz123' ? depositRows : effectRows)(scope, period, query);
 	const sources = postingsById(
 		scope,
 		page.items.map(({ postingId }) => postingId),
 	);
 	const filed = returnsOf(scope, period).findLast(({ status }) => status === 'submitted');
-	return mapPage(page, (effect) => {
-		const { postingId, role, taxCase, net, taxDate, cashDate } = effect;
+	return mapPage(page, ({ id, postingId, date, cents }) => {
 		const { reference = '', text = '', salesDocId, documentId } = sources.get(postingId) ?? {};
-		return {
-			id: [postingId, role, taxCase, net, taxDate, cashDate].join(),
-			date: (kindOf(period) === 'pnl' ? cashDate : taxDate) ?? '',
-			reference,
-			text,
-			amount: toDecimal(amountIn(query.figure, sharesOf, effect)),
-			salesDocId,
-			documentId,
-			/** Booked after the figures of the filed return were taken. */
-			isLate: !!filed && postingId > filed.lastPostingId,
-		};
+		// Booked after the figures of the filed return were taken.
+		const isLate = !!filed && postingId > filed.lastPostingId;
+		return { id, date, reference, text, amount: toDecimal(cents), salesDocId, documentId, isLate };
 	});
 }
 

@@ -1,3 +1,4 @@
+import { toDecimal } from '@/domain/money';
 import { changedKeys, figureOf, numberOf } from '@/domain/tax/figures';
 import type { Period } from '@/domain/tax/periods';
 import {
@@ -10,6 +11,7 @@ import { getBusiness } from '@/server/business/business';
 import type { Download } from '@/server/http/download';
 import { i18nFor } from '@/server/i18n';
 import type { Scope } from '@/server/records/scope';
+import { CSV_TYPE, csvNumber, writeCsv } from '@/server/spreadsheets/csv';
 import { formatIn } from '@/templates/format';
 import { typeset } from '@/templates/typeset';
 
@@ -81,4 +83,12 @@ export async function profitPdf(scope: Scope, year: Period): Promise<Download> {
 		},
 	});
 	return { name: `EUER_${year}.pdf`, contentType: 'application/pdf', bytes };
+}
+
+export function profitCsv(scope: Scope, year: Period): Download {
+	const { head, sections } = statementOf(scope, year);
+	const rows = sections
+		.flatMap(({ lines, total }) => (total ? [...lines, total] : lines))
+		.map(({ cells, cents }) => [...cells, csvNumber(toDecimal(cents))]);
+	return { name: `EUER_${year}.csv`, contentType: CSV_TYPE, bytes: writeCsv([head, ...rows]) };
 }

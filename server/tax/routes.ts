@@ -3,7 +3,7 @@ import { type Context, Hono } from 'hono';
 import { taxReturns } from '@/db/tables/tax';
 import { yearOf } from '@/domain/days';
 import { listQuery, versionOnly } from '@/domain/fields';
-import { PERIOD_PATTERN } from '@/domain/tax/periods';
+import { kindOf, PERIOD_PATTERN } from '@/domain/tax/periods';
 import {
 	entriesQuery,
 	submission,
@@ -20,7 +20,7 @@ import { checkVersion, getRecord } from '@/server/records/records';
 
 import { nextTaxDeadline, vatYear } from './calendar';
 import { listEntries } from './entries';
-import { profitPdf } from './profitReport';
+import { profitCsv, profitPdf } from './profitReport';
 import { correctReturn, discardReturn, openReturn, type TaxReturn } from './returns';
 import { changeTaxSettings, getTaxSettings } from './settings';
 import { confirmNotArrived, submitReturn } from './submit';
@@ -43,6 +43,9 @@ function periodIn(c: Context<ApiEnv>) {
 	return PERIOD_PATTERN.test(period) ? period : refuse('period', 'taxPeriod');
 }
 
+const yearIn = (c: Context<ApiEnv>) =>
+	kindOf(periodIn(c)) === 'pnl' ? periodIn(c) : refuse('period', 'taxPeriod');
+
 export const taxRoutes = new Hono<ApiEnv>()
 	.get('/deadline', allowOwner, (c) => c.json({ next: nextTaxDeadline(c.var.scope) }))
 	.get('/settings', allowOwner, (c) => c.json(getTaxSettings(c.var.scope)))
@@ -58,9 +61,10 @@ export const taxRoutes = new Hono<ApiEnv>()
 	.get('/periods/:period/entries', allowOwner, query(entriesQuery), (c) =>
 		c.json(listEntries(c.var.scope, periodIn(c), c.req.valid('query'))),
 	)
-	.get('/periods/:period{20[0-9][0-9]}/pdf', allowOwner, async (c) =>
-		download(c, await profitPdf(c.var.scope, periodIn(c))),
+	.get('/periods/:period/pdf', allowOwner, async (c) =>
+		download(c, await profitPdf(c.var.scope, yearIn(c))),
 	)
+	.get('/periods/:period/csv', allowOwner, (c) => download(c, profitCsv(c.var.scope, yearIn(c))))
 	.get('/', allowOwner, query(listQuery), (c) => {
 		const page = listPage(c.var.scope, taxReturns, c.req.valid('query'), NEWEST_FIRST);
 		return c.json(mapPage(page, (record) => viewOf(c, record)));

@@ -79,7 +79,8 @@ async function send(scope: Scope, record: TaxReturn, input: Submission): Promise
 	if (!isSendable(record)) refuse('status', 'taxNotValidated', { status: 409 });
 	const credentials = credentialsFor(filing, input);
 	// Committed first: if anything dies from here on, the outcome reads "unknown".
-	changeReturn(scope, record, 'sending', { sendingSince: scope.now });
+	const unanswered = changeAfter(scope, filing, { outcome: 'unknown', messages: [] });
+	changeReturn(scope, record, 'sending', { ...unanswered, sendingSince: scope.now });
 	onTheirWay.add(record.id);
 	try {
 		const receipt = await filing.send(declarationOf(scope, record, filer), credentials);

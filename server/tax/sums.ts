@@ -1,4 +1,4 @@
-import { between, max, sql } from 'drizzle-orm';
+import { and, between, eq, max, sql } from 'drizzle-orm';
 
 import { effects, postings } from '@/db/tables/ledger';
 import type { Day } from '@/domain/days';
@@ -24,7 +24,7 @@ export const READINGS = {
 };
 
 /** Summed by day, so that a VAT payment and its undoing cancel while a later refund stands apart. */
-export function sumsOf(scope: Scope, period: Period): DaySum[] {
+function effectSums(scope: Scope, period: Period): DaySum[] {
 	const { date, groups } = READINGS[kindOf(period)];
 	const { from, to } = rangeOf(period);
 	return scope.db
@@ -39,6 +39,30 @@ export function sumsOf(scope: Scope, period: Period): DaySum[] {
 		.groupBy(date, ...Object.values(groups))
 		.all();
 }
+
+/** Spelt as in the partial index, which SQLite uses only then. */
+export function privateDepositsIn(period: Period) {
+	const { from, to } = rangeOf(period);
+	const isPrivate = sql`(account = 'privateDeposit' or contra = 'privateDeposit')`;
+	return and(isPrivate, between(postings.bookingDate, from, to));
+}
+
+/** An expense paid from private money is a deposit too, but its only effect is the cost. */
+const paidPrivately = (scope: Scope, year: Period): DaySum[] =>
+	scope.db
+		.select({ date: postings.bookingDate, net: sql<number>`-sum(${postings.amount})` })
+		.from(postings)
+		.where(
+			visible(scope, postings, privateDepositsIn(year), eq(postings.account, 'privateDeposit')),
+		)
+		.groupBy(postings.bookingDate)
+		.all()
+		.map((day) => ({ ...day, role: 'privateDeposit', taxCase: null, vat: 0 }));
+
+export const sumsOf = (scope: Scope, period: Period): DaySum[] => [
+	...effectSums(scope, period),
+	...(kindOf(period) === 'pnl' ? paidPrivately(scope, period) : []),
+];
 
 function specialPrepaymentIn(scope: Scope, period: Period) {
 	if (!period.endsWith('-12')) return 0;

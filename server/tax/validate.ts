@@ -1,9 +1,14 @@
+import { between, count, isNull, notInArray, or } from 'drizzle-orm';
+
 import { atomically } from '@/db/connection';
+import { documents } from '@/db/tables/documents';
 import { checkReturn, isSoleTrader, type OwnChecks } from '@/domain/tax/checks';
 import { isSmallThroughout } from '@/domain/tax/deadlines';
+import { type Period, rangeOf } from '@/domain/tax/periods';
 import { getBusiness } from '@/server/business/business';
+import { isAwaiting } from '@/server/documents/documents';
 import { storeFile } from '@/server/files/files';
-import type { Scope } from '@/server/records/scope';
+import { type Scope, visible } from '@/server/records/scope';
 import { vatUploadFile } from '@/templates/elster/vatReturn';
 import type { Declaration } from '@/templates/elster/xml';
 
@@ -19,6 +24,16 @@ import {
 } from './returns';
 import { getTaxSettings } from './settings';
 
+/** Until a document has been read, it may be a receipt and of any date. */
+function countUnbooked(scope: Scope, period: Period): number {
+	const { from, to } = rangeOf(period);
+	const { kind, docDate } = documents;
+	const mayBeReceipt = or(isNull(kind), notInArray(kind, ['letter', 'other']));
+	const mayBelong = or(isNull(docDate), between(docDate, from, to));
+	const where = visible(scope, documents, isAwaiting, mayBeReceipt, mayBelong);
+	return scope.db.select({ found: count() }).from(documents).where(where).get()?.found ?? 0;
+}
+
 export function ownChecks(scope: Scope, { period, figures }: TaxReturn): OwnChecks {
 	const { profile, regimes } = getBusiness(scope);
 	return checkReturn({
@@ -29,7 +44,7 @@ export function ownChecks(scope: Scope, { period, figures }: TaxReturn): OwnChec
 		settings: getTaxSettings(scope),
 		isSmallBusiness: isSmallThroughout(regimes, period),
 		filedPeriods: filedPeriodsOf(vatReturns(scope)),
-		unbookedCount: 0,
+		unbookedCount: countUnbooked(scope, period),
 	});
 }
 

@@ -19,10 +19,11 @@ export function returnView(scope: Scope, record: TaxReturn, language: string, no
 	const { businessId, lastPostingId, filer, sendingSince, figures, checks, ...rest } = record;
 	const i18n = i18nFor(language);
 	const word = (finding: Finding) => ({ ...finding, message: findingMessage(i18n, finding) });
-	const isCorrectedVat = record.correctsId && record.kind === 'vat_advance';
+	const decimals = toDecimals(figures);
+	if (record.correctsId && record.kind === 'vat_advance') decimals.kz10 = '1';
 	return {
 		...rest,
-		figures: { ...toDecimals(figures), ...(isCorrectedVat && { kz10: '1' }) },
+		figures: decimals,
 		checks: checks && { errors: checks.errors.map(word), hints: checks.hints.map(word) },
 		isChanged: isChanged(scope, record, now),
 		isSendable: isSendable(record),

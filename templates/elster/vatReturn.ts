@@ -54,7 +54,7 @@ export function vatPayload(declaration: Declaration, vendorId?: string): XmlTree
 }
 
 /** The file that Mein ELSTER reads into its form. */
-export function vatUploadFile(declaration: Declaration): Buffer {
+export function vatUploadFile(declaration: Declaration): Uint8Array {
 	const head = `<?xml version="1.0" encoding="${CHARSET}" standalone="no"?>\n`;
 	return iconv.encode(head + toXml(vatPayload(declaration)), CHARSET);
 }

@@ -139,7 +139,7 @@ it('passes a return that has only hints', async () => {
 it.each([
 	['ERiC 43', { version: version(43) }, {}, 'found 43'],
 	['no plugin for the year', { code: 610001042 }, {}, '610001042'],
-	['a library that is not there', {}, { ERIC_LIBRARY: join(root, 'missing.so') }, 'missing.so'],
+	['a library that is not there', {}, { ERIC_LIBRARY: join(root, 'missing.so') }, 'No such file'],
 ])('leaves only Mein ELSTER open with %s', async (_, files, env, cause) => {
 	const office = await officeWithStub({ env });
 	office.answer(files);

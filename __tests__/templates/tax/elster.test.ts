@@ -38,7 +38,7 @@ describe('the upload file', () => {
 		]);
 		const bytes = vatUploadFile(declare('2026-Q4', figures, true));
 		// Read as Latin-1, the euro sign's byte 0xA4 shows as ¤.
-		expect(compact(bytes.toString('latin1'))).toBe(
+		expect(compact(Buffer.from(bytes).toString('latin1'))).toBe(
 			compact(`<?xml version="1.0" encoding="ISO-8859-15" standalone="no"?>
 			<Anmeldungssteuern xmlns="http://finkonsens.de/elster/elsteranmeldung/ustva/v2026" version="2026">
 				<Erstellungsdatum>20270106</Erstellungsdatum>

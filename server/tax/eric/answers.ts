@@ -15,6 +15,15 @@ const NOT_SENT = [...NOT_SET_UP, 610201106, 610101278];
 
 const parser = new XMLParser({ removeNSPrefix: true, parseTagValue: false, htmlEntities: true });
 
+/** An answer that cannot be read says nothing, so a sent return's outcome stays unknown. */
+function parse(xml: string): unknown {
+	try {
+		return parser.parse(xml);
+	} catch {
+		return null;
+	}
+}
+
 /** Every element of that name, however deep: the nesting differs between versions. */
 function findAll(node: unknown, name: string): unknown[] {
 	if (typeof node !== 'object' || node === null) return [];
@@ -28,7 +37,7 @@ const textOf = (node: unknown, name: string) => findAll(node, name).join(' ');
 const error = (text: string): ServiceMessage => ({ level: 'error', text });
 
 function ruleMessages(xml: string): ServiceMessage[] {
-	const result = parser.parse(xml);
+	const result = parse(xml);
 	const list = (name: string, level: ServiceMessage['level']) =>
 		findAll(result, name).map((node) => ({
 			level,
@@ -51,7 +60,7 @@ export function readVerdict(answer: EricAnswer): Verdict {
 /** A rejection can carry a ticket too, so a ticket alone proves nothing. */
 export function readReceipt(answer: EricAnswer): Receipt {
 	if ('failure' in answer) return { outcome: 'notSent', messages: [error(answer.failure)] };
-	const server = parser.parse(answer.server);
+	const server = parse(answer.server);
 	const refusals = findAll(server, 'Rueckgabe')
 		.filter((node) => Number(textOf(node, 'Code')) !== OK)
 		.map((node) => error(`${textOf(node, 'Text')} (${textOf(node, 'Code')})`));

@@ -1,0 +1,5 @@
+import { ProfitScreen } from '@/components/Taxes/ProfitScreen';
+
+export default function ProfitRoute() {
+	return <ProfitScreen />;
+}

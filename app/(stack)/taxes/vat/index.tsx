@@ -1,0 +1,5 @@
+import { VatYearScreen } from '@/components/Taxes/VatYearScreen';
+
+export default function VatYearRoute() {
+	return <VatYearScreen />;
+}
