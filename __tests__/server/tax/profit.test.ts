@@ -1,6 +1,5 @@
-import { extractText } from 'unpdf';
-
 import { openOffice } from '@/__tests__/support/office';
+import { textOf } from '@/__tests__/support/printed';
 import { filled } from '@/__tests__/support/taxFigures';
 import { bookSale, fileReturn } from '@/__tests__/support/taxJournal';
 
@@ -76,10 +75,7 @@ it('exports the lines as CSV', async () => {
 
 it('prints a PDF, which after filing holds the filed figures and their ticket', async () => {
 	const office = await busyYear();
-	const printed = async () => {
-		const bytes = new Uint8Array(await office.get('/tax/periods/2027/pdf'));
-		return (await extractText(bytes, { mergePages: true })).text;
-	};
+	const printed = async () => textOf(await office.get('/tax/periods/2027/pdf'));
 	expect(await printed()).toMatch(
 		/Nicht abgegeben.*Gewinn oder Verlust 4\.911,00.*März 5\.950,00/s,
 	);
