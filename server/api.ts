@@ -5,6 +5,7 @@ import { bankRoutes } from './bank/routes';
 import { businessRoutes } from './business/routes';
 import { itemRoutes } from './catalogue/routes';
 import { customerRoutes } from './customers/routes';
+import { adviserRoutes, exportRoutes } from './datev/routes';
 import { documentRoutes } from './documents/routes';
 import { expenseRoutes, movementRoutes, supplierRoutes } from './expenses/routes';
 import { fileRoutes } from './files/routes';
@@ -18,6 +19,7 @@ import { taxRoutes } from './tax/routes';
 /** Everything under `/api`. The app's typed clients take each subject's routes, not this sum. */
 export const api = new Hono<ApiEnv>();
 
+api.route('/adviser', adviserRoutes);
 api.route('/assignments', assignmentRoutes);
 api.route('/auth', authRoutes);
 api.route('/bank', bankRoutes);
@@ -25,6 +27,7 @@ api.route('/business', businessRoutes);
 api.route('/customers', customerRoutes);
 api.route('/documents', documentRoutes);
 api.route('/expenses', expenseRoutes);
+api.route('/exports', exportRoutes);
 api.route('/files', fileRoutes);
 api.route('/health', healthRoutes);
 api.route('/items', itemRoutes);
