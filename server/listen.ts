@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { serve } from '@hono/node-server';
 
 import { createApp } from './app';
+import { resumeAnalyses } from './documents/analyse';
 import { webApp } from './http/webApp';
 import type { Services } from './services';
 
@@ -13,6 +14,7 @@ export async function listen(services: Services): Promise<string> {
 	const app = createApp(services).route('/', webApp());
 	const server = serve({ fetch: app.fetch, hostname: host, port });
 	await once(server, 'listening');
+	resumeAnalyses(services);
 	const stop = () => {
 		services.db.$client.close();
 		process.exit(0);

@@ -2,6 +2,8 @@ import { Command } from 'commander';
 
 import { description, name, version } from '@/package.json';
 
+import { DEFAULT_MODEL, installModel } from './assistant/installModel';
+import { modelFolder } from './assistant/languageModel';
 import { readConfig } from './config';
 import { standInServices } from './demo/standIn';
 import { listen } from './listen';
@@ -35,6 +37,16 @@ program
 	.action(async () => {
 		const address = await listen(standInServices(readConfig(process.env)));
 		console.log(`The demo runs at ${address}`);
+	});
+
+program
+	.command('install-model')
+	.description('install a local language model for full translations')
+	.argument('[source]', 'hf:owner/repository/file.gguf, a GGUF file or its folder', DEFAULT_MODEL)
+	.action(async (source: string) => {
+		const folder = modelFolder(readConfig(process.env));
+		await installModel(folder, source);
+		console.log(`The model is installed in ${folder}`);
 	});
 
 program.parseAsync().catch((error: Error) => program.error(error.message));

@@ -3,10 +3,12 @@ import { join } from 'node:path';
 
 import { type Db, openDatabase } from '@/db/connection';
 
+import { type LanguageModel, localModel } from './assistant/languageModel';
 import type { BankConnector } from './bank/connector';
 import { createFintsConnector } from './bank/fints/connector';
 import type { Config } from './config';
 import { type Mailer, smtpMailer } from './mail/mailer';
+import { type DocumentReader, localReader } from './reading/reader';
 import { ericFiling } from './tax/eric/ericFiling';
 import type { TaxFiling } from './tax/filing';
 
@@ -20,6 +22,8 @@ export interface Services {
 	clock: () => Date;
 	/** Null where the operator has set up no mail. */
 	mailer: Mailer | null;
+	model: LanguageModel;
+	reader: DocumentReader;
 	/** Null where the operator has installed no ERiC. */
 	taxFiling: TaxFiling | null;
 }
@@ -35,6 +39,8 @@ export function realServices(config: Config): Services {
 		bank: config.fintsProductId ? createFintsConnector(config.fintsProductId) : null,
 		clock: () => new Date(),
 		mailer: config.smtp && smtpMailer(config.smtp),
+		model: localModel(config),
+		reader: localReader(),
 		taxFiling: config.eric && ericFiling(config.eric),
 	};
 }

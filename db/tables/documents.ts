@@ -72,6 +72,7 @@ export const documents = sqliteTable(
 	({ businessId, listDate, status, ...table }) => [
 		index('documents_list').on(businessId, listDate),
 		index('documents_status').on(businessId, status, listDate),
+		index('documents_sums').on(businessId, status, listDate, table.gross),
 		index('documents_kind').on(businessId, table.kind, listDate),
 		index('documents_member').on(businessId, table.memberId, listDate),
 		index('documents_unpaid')

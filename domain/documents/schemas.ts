@@ -35,12 +35,7 @@ const kind = z.enum(DOCUMENT_KINDS);
 const fileKey = optional(singleLine(200));
 
 /** Without a kind, reading decides it. Without a file, the document is an expense typed by hand. */
-export const documentInput = z.object({
-	kind: kind.optional(),
-	fileKey,
-	/** Starts the analysis at once. */
-	analyse: z.boolean().optional(),
-});
+export const documentInput = z.object({ kind: kind.optional(), fileKey });
 
 export const documentPatch = z.object({
 	kind: kind.optional(),
@@ -59,4 +54,8 @@ export type DocumentsQuery = z.infer<typeof documentsQuery>;
 
 export const languageChoice = z.object({ language: z.enum(LANGUAGES) });
 
-export const periodQuery = listQuery.extend({ from: day, to: day });
+export const period = z.object({ from: day, to: day });
+export type Period = z.infer<typeof period>;
+
+export const recordsQuery = listQuery.extend(period.shape);
+export type RecordsQuery = z.infer<typeof recordsQuery>;

@@ -11,11 +11,15 @@ const AUTHORITY =
 	/finanzamt|zollamt|gericht\b|kammer\b|anstalt|behoerde|krankenkasse|berufsgenossenschaft|rentenversicherung|agentur fuer arbeit|^(stadt|gemeinde|landkreis)\b|\w{4,}amt\b/;
 const NOT_A_NAME =
 	/^\W*(\w*rechnung|invoice|quittung|kassen(bon|zettel|beleg)|\w*beleg|gutschrift|mahnung|seite|page|kopie|herrn?|frau|firma|an|tel|fax|datum|www|eur|stylesheet)\b|willkommen|vielen dank|oeffnungszeit|stra(ss|b)e\b|str\.|\d{3}|@|[.!?]$/;
+const SLOGAN = / \p{Ll}{3,}[.!?]$/u;
 const THIRD_PARTY = /\biban\b|\bbic\b|bank\b|sparkasse|payment|registergericht|\bhr[ab]\b/;
 
 /** A letterhead may go on with the address or a slogan. */
 const firstPart = (line: string) =>
-	(line.split(/ {2,}| [—–|·•*-] |[|·•]|, /)[0] ?? '').replace(/^[^\p{L}\d]+|[^\p{L}\d.)]+$/gu, '');
+	(line.split(/ {2,}| [—–|·•*-] |[|·•]|, /)[0] ?? '').replace(
+		/^([^\p{L}\d]|\p{Ll}\p{Ll}? )+|[^\p{L}\d.)]+$/gu,
+		'',
+	);
 
 function isNameLike(name: string): boolean {
 	const letters = name.match(/\p{L}/gu)?.length ?? 0;
@@ -33,14 +37,21 @@ function withoutRecipient(lines: string[], ownName: string): string[] {
 }
 
 export function senderVotes(allLines: string[], { ownName }: ReadingContext): Vote<string>[] {
-	const lines = withoutRecipient(allLines, ownName);
+	// OCR often takes the m of GmbH for two letters.
+	const lines = withoutRecipient(allLines, ownName).map((line) =>
+		line.replace(/\bG[a-z]{1,2}bH\b/, 'GmbH'),
+	);
 	const head = lines.slice(0, 8).filter((line) => amountsIn(line).length === 0);
 	const firmIn = (line: string) =>
 		THIRD_PARTY.test(plain(line)) ? [] : (LEGAL_FORM.exec(firstPart(line))?.[1] ?? []);
 	const named = head.flatMap((line) =>
 		AUTHORITY.test(plain(line)) && isNameLike(firstPart(line)) ? firstPart(line) : firmIn(line),
 	);
-	const [first] = head.slice(0, 4).map(firstPart).filter(isNameLike);
+	const [first] = head
+		.slice(0, 4)
+		.filter((line) => !SLOGAN.test(line))
+		.map(firstPart)
+		.filter(isNameLike);
 	const [firm] = lines.flatMap(firmIn);
 	const [site] = lines.flatMap(
 		(line) => /\bwww\. ?([a-z][a-z-]{2,})\.[a-z]{2}/.exec(line)?.[1] ?? [],

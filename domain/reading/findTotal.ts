@@ -100,7 +100,8 @@ const SYMBOLS: Record<string, string> = { '€': 'EUR', $: 'USD', '£': 'GBP' };
 /** Votes for the currency that stands beside the total. */
 export const currencyVotes = (lines: string[], total: Cents | null): Vote<string>[] =>
 	lines.flatMap((line) => {
-		const weight = total && amountsIn(line).includes(total) ? 5 : 1;
+		const isNamed = /w(ä|ae)hrung|currency/i.test(line);
+		const weight = isNamed || (total && amountsIn(line).includes(total)) ? 5 : 1;
 		return (line.match(CURRENCY) ?? []).map((sign): Vote<string> => [
 			SYMBOLS[sign] ?? sign,
 			weight,

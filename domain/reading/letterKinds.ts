@@ -19,7 +19,7 @@ const TITLES: [LetterType, RegExp][] = [
 	['feeNotice', /(gebuehren|beitrags|kosten)bescheid/],
 	['termination', /kuendigung\b/],
 	['decision', /bescheid\b/],
-	['creditNote', /^\W*(gutschrift|stornorechnung|rechnungskorrektur|credit note)\b/],
+	['creditNote', /^\W*(gutschrift|storno-?rechnung|rechnungskorrektur|credit note)\b/],
 	['receipt', /kassen(bon|beleg|zettel)|kundenbeleg|^\W*quittung/],
 	['invoice', /^\W*\w*(rechnung\b|rechnungs-?(nr|nummer))|invoice/],
 ];

@@ -20,7 +20,7 @@ export const linesOf = (text: string): string[] =>
 		.filter(Boolean);
 
 // Not part of a date, a time, a percentage or a weight. OCR may put a blank beside the mark.
-const AMOUNT =
+export const AMOUNT =
 	/(?<![\d.,:/])([-−–](?=\d))?(\d{1,3}(?:[.,']\d{3}){1,2}|\d{1,7})(?: ?[.,] ?)(\d{2})(?![\d]|[.,:]\d| ?%)(-(?![\d-]))?/g;
 
 export const amountsIn = (line: string): Cents[] =>
@@ -47,7 +47,10 @@ const MONTH =
 	'(jan(?:uar|uary)?|feb(?:ruar|ruary)?|m(?:ä|ae)rz|mär|mrz|mar(?:ch)?|apr(?:il)?|ma[iy]|jun[ie]?|jul[iy]?|aug(?:ust)?|sep(?:t|tember)?|o[kc]t(?:ober)?|nov(?:ember)?|de[zc](?:ember)?)\\.?';
 
 const SPELLINGS = [
-	{ order: 'dmy', pattern: /(?<![\d.,])(\d\d?) ?[.,] ?(\d\d?) ?[.,] ?(20\d\d|\d\d)(?!\d|[.,]\d)/g },
+	{
+		order: 'dmy',
+		pattern: /(?<![\d.,])(\d\d?) ?[.,] ?(\d\d?) ?[.,] ?(20\d\d|\d\d)(?!\d|[.,]\d|:\d)/g,
+	},
 	{ order: 'dmy', pattern: /(?<![\d/-])(\d\d)[/-](\d\d)[/-](20\d\d|\d\d)(?![\d/-])/g },
 	{ order: 'ymd', pattern: /(?<![\w/-])(20\d\d)-(\d\d)-(\d\d)(?![\d/-])/g },
 	{ order: 'dmy', pattern: new RegExp(`(?<!\\d)(\\d\\d?)[. -]{1,2}${MONTH}[ -](20\\d\\d)`, 'gi') },

@@ -15,12 +15,26 @@ import {
 } from './letterKinds';
 import { linesOf, pairLabels } from './printed';
 import type { RateShare, Reading, ReadingContext } from './reading';
-import { tally, type Verdict } from './votes';
+import { tally, type Verdict, type Vote } from './votes';
 
 type TextSource = 'textLayer' | 'ocr';
 
 const sure = <Value>(verdict: Verdict<Value> | null, least: number): Value | null =>
 	verdict && verdict.weight >= least && verdict.margin > 0 ? verdict.value : null;
+
+/** A name or number has no arithmetic to check it, so two passes must have read it alike. */
+function agreed(
+	passes: Vote<string>[][],
+	isAlike = (a: string, b: string) => a === b,
+): string | null {
+	const readers = (text: string) =>
+		passes.filter((pass) => pass.some(([one]) => isAlike(one, text)));
+	const least = Math.min(2, passes.length);
+	return tally(passes.flat().filter(([text]) => readers(text).length >= least))?.value ?? null;
+}
+
+const isSameName = (a: string, b: string) =>
+	a === b || (a.match(/\p{L}{5,}/gu) ?? []).some((word) => b.includes(word));
 
 function keyFigures(passes: string[][], source: TextSource, { today }: ReadingContext) {
 	// OCR turns a 0 into an 8; paper from the far future is a misreading.
@@ -64,16 +78,18 @@ export function readText(texts: string[], source: TextSource, context: ReadingCo
 	const vatId = findVatId(texts.join('\n'), context);
 	const isUntaxed =
 		(saysBuyerOwesVat(text) || saysSmallBusiness(text)) && !findShares(lines, gross ?? 0).length;
-	const senders = passes.flatMap((one) => senderVotes(one, context));
 	return {
 		...moneyOf(lines, gross, letterType === 'creditNote', isUntaxed),
 		source,
 		kind: kindOf(letterType),
 		letterType,
-		supplier: (tally(senders)?.weight ?? 0) > texts.length ? (tally(senders)?.value ?? null) : null,
+		supplier: agreed(
+			passes.map((one) => senderVotes(one, context)),
+			isSameName,
+		),
 		vatId,
 		docDate,
-		number: sure(tally(passes.flatMap(numberVotes)), 3 * texts.length),
+		number: agreed(passes.map(numberVotes)),
 		currency: sure(tally(currencyVotes(lines, gross)), 3) ?? 'EUR',
 		payable: null,
 		taxMode: isUntaxed && saysBuyerOwesVat(text) ? selfAssessedMode(vatId?.slice(0, 2)) : null,

@@ -1,9 +1,13 @@
+import { explain } from '@/domain/assistant/explain';
 import { type Cents, toDecimal } from '@/domain/money';
+import { factsOf, translationsOf } from '@/server/assistant/explanations';
+import { getBusiness } from '@/server/business/business';
 import { findDuplicate } from '@/server/expenses/duplicates';
 import { paymentsOf } from '@/server/expenses/expenseJournal';
 import type { Scope } from '@/server/records/scope';
 
-import type { Document } from './documents';
+import { type Document, readingOf } from './documents';
+import { proposalOf } from './proposal';
 
 const decimalOrNull = (cents: Cents | null) => (cents === null ? null : toDecimal(cents));
 
@@ -26,10 +30,25 @@ export function documentView(document: Document) {
 
 export type DocumentView = ReturnType<typeof documentView>;
 
+/** The summary is in the business's language; `/explanation` gives it in any. */
+function readingView(scope: Scope, document: Document) {
+	const reading = readingOf(scope, document);
+	const { locale } = getBusiness(scope).profile;
+	const done = translationsOf(scope, document).filter(({ status }) => status === 'done');
+	return {
+		summary: reading && explain(factsOf(document, reading), locale).summary,
+		translations: Object.fromEntries(done.map(({ language, text }) => [language, text])),
+		proposal: reading && proposalOf(scope, document, reading),
+		/** The content of an e-invoice's XML, which is binding where a PDF page differs. */
+		invoice: reading?.invoice ?? null,
+	};
+}
+
 export function documentDetail(scope: Scope, document: Document) {
 	const duplicate = findDuplicate(scope, document);
 	return {
 		...documentView(document),
+		...readingView(scope, document),
 		booking: document.booking,
 		payments: paymentsOf(scope, document).map(({ id, date, amount, via, ...payment }) => ({
 			...{ id, date, via, amount: toDecimal(amount) },

@@ -1,20 +1,30 @@
 import { type Context, Hono } from 'hono';
 
 import { documents, expensePayments } from '@/db/tables/documents';
-import { documentInput, documentPatch, documentsQuery } from '@/domain/documents/schemas';
+import {
+	documentInput,
+	documentPatch,
+	documentsQuery,
+	languageChoice,
+	recordsQuery,
+} from '@/domain/documents/schemas';
 import { bookingInput, expensePaymentInput } from '@/domain/expenses/schemas';
 import { versionOnly, withId, withVersion } from '@/domain/fields';
+import { explanationOf, startTranslation } from '@/server/assistant/explanations';
 import { bookDocument, unbookDocument } from '@/server/expenses/bookDocument';
 import { payExpense, undoExpensePayment } from '@/server/expenses/payments';
-import { allowMembers, allowOffice, type ApiEnv } from '@/server/http/access';
+import { allowMembers, allowOffice, allowOwner, type ApiEnv } from '@/server/http/access';
 import { body, query } from '@/server/http/input';
 import { refuse } from '@/server/http/refusal';
 import { mapPage } from '@/server/records/pages';
 import { checkVersion, createOnce, getRecord } from '@/server/records/records';
 
+import { startAnalysis } from './analyse';
 import { addDocument, listDocuments } from './documents';
 import { documentDetail, documentView } from './documentView';
 import { deleteDocument, editDocument, fileAway } from './editDocument';
+import { overviewOf } from './overview';
+import { taxRecords } from './taxRecords';
 
 /** The document that the path names, if it is still at the version that the caller saw. */
 function named(c: Context<ApiEnv>, version?: number) {
@@ -35,6 +45,10 @@ export const documentRoutes = new Hono<ApiEnv>()
 		const document = createOnce(scope, documents, input, (id) => addDocument(scope, input, id));
 		return c.json(documentDetail(scope, document), 201);
 	})
+	.get('/records', allowOwner, query(recordsQuery), (c) =>
+		c.json(taxRecords(c.var.scope, c.req.valid('query'))),
+	)
+	.get('/overview', allowMembers, (c) => c.json(overviewOf(c.var.scope)))
 	.get('/:id', allowMembers, (c) => c.json(documentDetail(c.var.scope, named(c))))
 	.patch('/:id', allowOffice, body(documentPatch.extend(withVersion)), (c) => {
 		const { version, ...fields } = c.req.valid('json');
@@ -45,6 +59,17 @@ export const documentRoutes = new Hono<ApiEnv>()
 	.delete('/:id', allowMembers, (c) => {
 		deleteDocument(c.var.scope, named(c));
 		return c.json({});
+	})
+	.post('/:id/analyse', allowMembers, (c) =>
+		c.json(documentDetail(c.var.scope, startAnalysis(c.var.scope, named(c))), 202),
+	)
+	.get('/:id/explanation', allowMembers, query(languageChoice), (c) =>
+		c.json(explanationOf(c.var.scope, named(c), c.req.valid('query').language)),
+	)
+	.post('/:id/translate', allowMembers, body(languageChoice), (c) => {
+		const { language } = c.req.valid('json');
+		startTranslation(c.var.scope, named(c), language);
+		return c.json(explanationOf(c.var.scope, named(c), language), 202);
 	})
 	.post('/:id/file', allowOffice, body(versionOnly), (c) => {
 		const document = named(c, c.req.valid('json').version);
@@ -71,6 +96,5 @@ export const documentRoutes = new Hono<ApiEnv>()
 		const { scope } = c.var;
 		const payment = getRecord(scope, expensePayments, c.req.param('paymentId'));
 		if (payment.documentId !== named(c).id) refuse('id', 'notFound', { status: 404 });
-		if (payment.bankTxId) refuse('', 'matchedInBank', { status: 409 });
 		return c.json(documentDetail(scope, undoExpensePayment(scope, payment.id)));
 	});

@@ -69,9 +69,7 @@ export function bookDocument(scope: Scope, document: Document, input: BookingInp
 export function unbookDocument(scope: Scope, document: Document): Document {
 	if (!document.booking) refuse('status', 'notBooked', { status: 409 });
 	return atomically(scope, () => {
-		const payments = paymentsOf(scope, document);
-		if (payments.some(({ bankTxId }) => bankTxId)) refuse('', 'matchedInBank', { status: 409 });
-		for (const payment of payments) dropPayment(scope, payment);
+		for (const payment of paymentsOf(scope, document)) dropPayment(scope, payment);
 		reverse(scope, document.id);
 		logEvent(scope, document.id, 'unbooked');
 		return changeDocument(scope, document, { status: 'filed', booking: null, openTotal: 0 });

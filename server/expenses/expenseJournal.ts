@@ -4,6 +4,7 @@ import { expensePayments } from '@/db/tables/documents';
 import { totalOf } from '@/domain/expenses/costRows';
 import { type Expense, expensePostings, paidTotalOf } from '@/domain/expenses/expensePostings';
 import type { Posting } from '@/domain/ledger/postings';
+import { freeMatchOf } from '@/server/bank/freeMatch';
 import { changeDocument, type Document } from '@/server/documents/documents';
 import { refuse } from '@/server/http/refusal';
 import { post, reverse, standingPostings } from '@/server/ledger/journal';
@@ -23,6 +24,7 @@ export const paymentsOf = ({ db }: Scope, document: { id: string }): StoredPayme
 
 export function dropPayment(scope: Scope, payment: StoredPayment): void {
 	reverse(scope, payment.id);
+	freeMatchOf(scope, payment.id);
 	deleteRecord(scope, expensePayments, payment.id);
 }
 

@@ -3,6 +3,7 @@ import { movements } from '@/db/tables/documents';
 import { movementPostings, movementReference } from '@/domain/expenses/movementPostings';
 import type { MovementInput } from '@/domain/expenses/schemas';
 import { toCents, toDecimal } from '@/domain/money';
+import { freeMatchOf } from '@/server/bank/freeMatch';
 import { post, reverse } from '@/server/ledger/journal';
 import { logEvent } from '@/server/records/events';
 import { getRecord, insertRecord, updateRecord } from '@/server/records/records';
@@ -34,6 +35,7 @@ export function undoMovement(scope: Scope, id: string): Movement {
 		const movement = getRecord(scope, movements, id);
 		if (movement.undoneAt) return movement;
 		reverse(scope, id);
+		freeMatchOf(scope, id);
 		logEvent(scope, id, 'movementUndone');
 		return updateRecord(scope, movements, movement, { undoneAt: scope.now, bankTxId: null });
 	});

@@ -2,7 +2,7 @@ import { and, isNull } from 'drizzle-orm';
 import { Hono } from 'hono';
 
 import { documents, movements, suppliers } from '@/db/tables/documents';
-import { documentInput, documentsQuery } from '@/domain/documents/schemas';
+import { documentInput, documentsQuery, period } from '@/domain/documents/schemas';
 import {
 	bookingInput,
 	duplicateQuery,
@@ -15,14 +15,14 @@ import { addDocument, inPeriod } from '@/server/documents/documents';
 import { documentDetail, documentView } from '@/server/documents/documentView';
 import { allowOffice, allowOwner, type ApiEnv } from '@/server/http/access';
 import { body, query } from '@/server/http/input';
-import { refuse } from '@/server/http/refusal';
 import { listPage, mapPage } from '@/server/records/pages';
-import { createOnce, findRecord, getRecord } from '@/server/records/records';
+import { createOnce, findRecord } from '@/server/records/records';
 
 import { bookDocument } from './bookDocument';
 import { findDuplicate } from './duplicates';
 import { addMovement, movementView, undoMovement } from './movements';
 import { addSupplier, supplierView } from './suppliers';
+import { expenseTotals } from './totals';
 
 const newExpense = bookingInput.extend({ ...withId, fileKey: documentInput.shape.fileKey });
 
@@ -36,6 +36,9 @@ export const expenseRoutes = new Hono<ApiEnv>()
 		);
 		return c.json(documentDetail(scope, document), 201);
 	})
+	.get('/totals', allowOffice, query(period), (c) =>
+		c.json(expenseTotals(c.var.scope, c.req.valid('query'))),
+	)
 	.get('/duplicate', allowOffice, query(duplicateQuery), (c) => {
 		const { documentId: id = '', number = null, gross, ...purchase } = c.req.valid('query');
 		const fingerprint = findRecord(c.var.scope, documents, id)?.fingerprint ?? null;
@@ -70,8 +73,6 @@ export const movementRoutes = new Hono<ApiEnv>()
 		);
 		return c.json(movementView(movement), 201);
 	})
-	.delete('/:id', allowOwner, (c) => {
-		const { id, bankTxId } = getRecord(c.var.scope, movements, c.req.param('id'));
-		if (bankTxId) refuse('', 'matchedInBank', { status: 409 });
-		return c.json(movementView(undoMovement(c.var.scope, id)));
-	});
+	.delete('/:id', allowOwner, (c) =>
+		c.json(movementView(undoMovement(c.var.scope, c.req.param('id')))),
+	);

@@ -1,5 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 
+import { Unreadable } from './reader';
+
 /** A page as one grey byte a pixel. */
 export interface Page {
 	data: Buffer;
@@ -8,6 +10,13 @@ export interface Page {
 }
 
 const PROBE_SIZE = 200;
+export const PIXEL_LIMIT = 60_000_000;
+
+// Photos and scans only: an SVG would be drawn, with whatever it refers to.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+	operation: ['Jpeg', 'Png', 'Webp', 'Tiff'].map((format) => `VipsForeignLoad${format}Buffer`),
+});
 
 const open = ({ data, width, height }: Page) =>
 	sharp(data, { raw: { width, height, channels: 1 } });
@@ -22,13 +31,23 @@ async function toPage(image: Sharp): Promise<Page> {
 
 const within = (width: number, height: number) => ({ width, height, fit: 'inside' as const });
 
+export async function inspectImage(bytes: Uint8Array): Promise<{ contentType: string }> {
+	const { width, height, format } = await sharp(bytes, { limitInputPixels: false })
+		.metadata()
+		.catch((error: Error) => {
+			throw new Unreadable(/unsupported/.test(error.message) ? 'fileUnknown' : 'fileDamaged');
+		});
+	if (width * height > PIXEL_LIMIT) throw new Unreadable('fileTooManyPixels');
+	return { contentType: `image/${format}` };
+}
+
 export const decodePage = (bytes: Uint8Array): Promise<Page> =>
 	toPage(
-		sharp(bytes)
+		sharp(bytes, { failOn: 'truncated' })
 			.autoOrient()
 			.flatten({ background: 'white' })
 			.resize({ ...within(5000, 5000), withoutEnlargement: true }),
-	);
+	).catch(() => Promise.reject(new Unreadable('fileDamaged')));
 
 /** The first and last row or column that is at least a third as full as the fullest. */
 function extent(counts: number[], scale: number, size: number): [number, number] {
@@ -88,5 +107,11 @@ export async function treated(page: Page, { width, blur, tones }: Treatment): Pr
 		.toBuffer();
 }
 
-export const toPng = (page: Page): Promise<Buffer> =>
-	open(page).png({ compressionLevel: 0 }).toBuffer();
+/** As the barcode reader takes pixels. */
+export async function toRgba(page: Page) {
+	const image = open(page).resize({ ...within(3000, 3000), withoutEnlargement: true });
+	const pixels = image.toColourspace('srgb').ensureAlpha().raw();
+	const { data, info } = await pixels.toBuffer({ resolveWithObject: true });
+	const { width, height } = info;
+	return { data: new Uint8ClampedArray(data), width, height, colorSpace: 'srgb' as const };
+}
