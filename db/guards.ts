@@ -6,6 +6,9 @@ export const RETENTION_YEARS = 10;
 const isRetained = (dayColumn: string) =>
 	`substr(old.${dayColumn}, 1, 4) + ${RETENTION_YEARS} >= strftime('%Y', 'now') + 0`;
 
+const ISSUED_COLUMNS = `type, kind, number, customer_id, customer_name, date, due_date, format,
+	source_id, net_total, vat_total, gross_total, vat_method, tax_date, file_key, pdf_key`;
+
 /** What the database itself refuses, whatever a query says: name, statement, condition. */
 const GUARDS: [name: string, on: string, when?: string][] = [
 	['postings_frozen', 'update on postings'],
@@ -18,6 +21,16 @@ const GUARDS: [name: string, on: string, when?: string][] = [
 	['file_bytes_retained', 'delete on file_bytes', 'old.file_key in (select id from files)'],
 	['tax_returns_frozen', 'update on tax_returns', "old.status = 'submitted'"],
 	['tax_returns_retained', 'delete on tax_returns', isRetained('submitted_at')],
+	['sales_docs_frozen', `update of ${ISSUED_COLUMNS} on sales_docs`, 'old.number is not null'],
+	[
+		'sales_docs_retained',
+		'delete on sales_docs',
+		`old.number is not null and ${isRetained('date')}`,
+	],
+	['sales_bodies_frozen', 'update on sales_bodies', 'old.frozen is not null'],
+	['sales_bodies_retained', 'delete on sales_bodies', 'old.doc_id in (select id from sales_docs)'],
+	['settlements_frozen', 'update of doc_id, kind, date, via, amount, amounts on settlements'],
+	['settlements_retained', 'delete on settlements', isRetained('date')],
 ];
 
 /** Runs at every start, because a migration that rebuilds a table drops its triggers unseen. */

@@ -5,6 +5,7 @@ import { serve } from '@hono/node-server';
 
 import { createApp } from './app';
 import { resumeAnalyses } from './documents/analyse';
+import { startHousekeeping } from './housekeeping';
 import { webApp } from './http/webApp';
 import type { Services } from './services';
 
@@ -15,6 +16,7 @@ export async function listen(services: Services): Promise<string> {
 	const server = serve({ fetch: app.fetch, hostname: host, port });
 	await once(server, 'listening');
 	resumeAnalyses(services);
+	startHousekeeping(services);
 	const stop = () => {
 		services.db.$client.close();
 		process.exit(0);

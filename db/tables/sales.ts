@@ -95,6 +95,8 @@ export const settlements = sqliteTable(
 		kind: text().$type<Settlement['kind']>().notNull(),
 		date: text().notNull(),
 		via: text().$type<NonNullable<Settlement['via']>>(),
+		/** The gross of `amounts`, for finding a payment by its sum. */
+		amount: integer().notNull(),
 		amounts: json<Block>().notNull(),
 		/** The payment that it came with, or the credit note or invoice that brought it about. */
 		causeId: text(),
@@ -102,7 +104,10 @@ export const settlements = sqliteTable(
 		/** The cancellation that undid it, if one did. */
 		undoneBy: text(),
 	},
-	(t) => [index('settlements_doc').on(t.docId)],
+	(t) => [
+		index('settlements_doc').on(t.docId, t.businessId),
+		index('settlements_amount').on(t.businessId, t.amount),
+	],
 );
 
 /** Every answer to a quote; the latest one that is not undone stands. */
@@ -121,7 +126,7 @@ export const quoteAnswers = sqliteTable(
 		confirmationKey: text().references(() => files.id),
 		undoneAt: text(),
 	},
-	(t) => [index('quote_answers_quote').on(t.quoteId)],
+	(t) => [index('quote_answers_quote').on(t.quoteId, t.businessId)],
 );
 
 export const contracts = sqliteTable(

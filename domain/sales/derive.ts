@@ -102,15 +102,15 @@ export function resolvePicks(source: Line[], picks: PickedLines): Checked<LineIn
 export const withLineIds = (lines: LineInput[], newId: () => string): Line[] =>
 	lines.map((line) => ({ ...line, id: line.id ?? newId() }));
 
-export const figuresOfLines = (content: Content, lines: LineInput[]) =>
-	calculate({ ...content, lines: withLineIds(lines, () => '') });
-
 /** A percentage applies as it is; a fixed discount shrinks with the share that `lines` are. */
 export function discountOnPart(whole: Content, lines: LineInput[]): Content['documentDiscount'] {
 	const fixed = whole.documentDiscount?.net;
 	if (!fixed) return whole.documentDiscount;
 	const { subtotal } = calculate(whole);
-	const part = Math.min(figuresOfLines(whole, lines).subtotal, subtotal);
+	const part = Math.min(
+		calculate({ ...whole, lines: withLineIds(lines, () => '') }).subtotal,
+		subtotal,
+	);
 	return fixedDiscount(subtotal > 0 ? fractionOf(toCents(fixed), part, subtotal) : 0);
 }
 

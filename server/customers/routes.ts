@@ -7,9 +7,10 @@ import { flag, listQuery, patchOf, withId } from '@/domain/fields';
 import { allowOffice, type ApiEnv } from '@/server/http/access';
 import { body, query } from '@/server/http/input';
 import { listPage, mapPage } from '@/server/records/pages';
-import { checkVersion, createOnce, deleteRecord, getRecord } from '@/server/records/records';
+import { checkVersion, createOnce, getRecord } from '@/server/records/records';
+import { customerBalance } from '@/server/sales/overview';
 
-import { addCustomer, changeCustomer, customerView } from './customers';
+import { addCustomer, changeCustomer, customerView, deleteCustomer } from './customers';
 
 export const customerRoutes = new Hono<ApiEnv>()
 	.get('/', allowOffice, query(listQuery.extend({ archived: flag.optional() })), (c) => {
@@ -29,7 +30,7 @@ export const customerRoutes = new Hono<ApiEnv>()
 	})
 	.get('/:id', allowOffice, (c) => {
 		const customer = getRecord(c.var.scope, customers, c.req.param('id'));
-		return c.json({ ...customerView(customer), balance: '0.00', overdueTotal: '0.00' });
+		return c.json({ ...customerView(customer), ...customerBalance(c.var.scope, customer.id) });
 	})
 	.patch('/:id', allowOffice, body(patchOf(customerInput)), (c) => {
 		const { version, ...fields } = c.req.valid('json');
@@ -38,6 +39,6 @@ export const customerRoutes = new Hono<ApiEnv>()
 		return c.json(customerView(changeCustomer(c.var.scope, customer, fields)));
 	})
 	.delete('/:id', allowOffice, (c) => {
-		deleteRecord(c.var.scope, customers, c.req.param('id'));
+		deleteCustomer(c.var.scope, c.req.param('id'));
 		return c.json({});
 	});
