@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { Day } from '@/domain/days';
 import { weekOf } from '@/domain/team/weeks';
+import { addressLine } from '@/utils/address';
 import { allPages } from '@/utils/api/allPages';
 import { unwrap } from '@/utils/api/client';
 import { ApiError } from '@/utils/api/errors';
@@ -29,3 +30,12 @@ export function useAssignment(id: string) {
 	const weeks = client.getQueriesData<Assignment[]>({ queryKey: ['assignments', 'weeks'] });
 	return { ...query, data: weeks.flatMap(([, week]) => week ?? []).find((one) => one.id === id) };
 }
+
+/** What an assignment takes over from an accepted quote. */
+export const useQuoteJob = (id = '') =>
+	useQuery({
+		queryKey: ['assignments', 'quote', id],
+		queryFn: () => unwrap(assignmentsApi['from-quote'][':id'].$get({ param: { id } })),
+		select: ({ site, ...job }) => ({ ...job, siteAddress: site && addressLine(site) }),
+		enabled: !!id,
+	});

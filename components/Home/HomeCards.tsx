@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { TodayCard } from '@/components/Schedule/TodayCard';
 import { TaxDeadlineCard } from '@/components/Taxes/TaxDeadlineCard';
 import { useSession } from '@/context/SessionContext';
 
@@ -10,7 +11,7 @@ export function HomeCards() {
 		<View className='gap-4'>
 			{isOwner && null /* bank */}
 
-			{null /* assignments */}
+			<TodayCard />
 
 			{isOffice && null /* documents */}
 

@@ -4,12 +4,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSession } from '@/context/SessionContext';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useNotifications } from '@/hooks/useNotifications';
 
 import { SideRail } from './SideRail';
 
 /** Decides by the session which screens exist: signing in, the setup, or the office. */
 export function AppShell() {
 	const { member } = useSession();
+	useNotifications();
 	const isWide = useIsWide();
 	const { top, left, right } = useSafeAreaInsets();
 	return (

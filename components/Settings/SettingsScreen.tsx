@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Columns } from '@/components/Columns';
 import { LinkCard } from '@/components/LinkCard';
+import { NotificationsCard } from '@/components/Notifications/NotificationsCard';
 import { Screen } from '@/components/Screen';
 import { useSession } from '@/context/SessionContext';
 
@@ -22,6 +23,7 @@ export function SettingsScreen() {
 				/>
 			)}
 			<AppearanceCard />
+			<NotificationsCard />
 		</>
 	);
 	const side = (

@@ -20,7 +20,11 @@ type Booking = Pick<AssignmentFields, 'title' | 'start' | 'end' | 'memberIds' | 
 };
 
 /** The other assignments that need one of the same people at the same time. */
-export function clashesOf(booking: Omit<Booking, 'title'>, others: Booking[]) {
+export function clashesOf(
+	booking: Omit<Booking, 'title'>,
+	others: Booking[],
+	names: Map<string, string>,
+) {
 	if (booking.status === 'cancelled') return [];
 	return others
 		.filter((other) => other.start < booking.end && other.end > booking.start)
@@ -28,6 +32,6 @@ export function clashesOf(booking: Omit<Booking, 'title'>, others: Booking[]) {
 		.flatMap(({ title, start, end, memberIds }) =>
 			memberIds
 				.filter((memberId) => booking.memberIds.includes(memberId))
-				.map((memberId) => ({ memberId, title, start, end })),
+				.map((memberId) => ({ memberId, name: names.get(memberId) ?? '', title, start, end })),
 		);
 }

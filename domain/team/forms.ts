@@ -4,6 +4,7 @@ import { day, optional } from '@/domain/fields';
 import type { Finding } from '@/domain/findings';
 
 import { checkAssignment } from './assignments';
+import type { Span } from './berlinTime';
 import { checkWork } from './hours';
 import { assignmentInput, timeEntryInput } from './schemas';
 import { clockTime, momentOf, shiftOf } from './typedTimes';
@@ -35,18 +36,25 @@ export const timeEntryForm = (stored?: { start: string; end: string | null }) =>
 			return entry;
 		});
 
-export const assignmentForm = (stored?: { start: string; end: string }) =>
+const typedPeriod = z.object({ date: day, start: clockTime, endDate: day, end: clockTime });
+
+const spanOf = (typed: z.infer<typeof typedPeriod>, stored?: Span): Span => ({
+	start: momentOf(typed.date, typed.start, stored?.start),
+	end: momentOf(typed.endDate, typed.end, stored?.end),
+});
+
+/** The span that a half-filled form names, once it names a valid one. */
+export function typedSpan(values: unknown): Span | undefined {
+	const typed = typedPeriod.safeParse(values).data;
+	const span = typed && spanOf(typed);
+	return span && checkAssignment(span).length === 0 ? span : undefined;
+}
+
+export const assignmentForm = (stored: Span) =>
 	assignmentInput
-		.extend({
-			date: day,
-			start: clockTime,
-			endDate: day,
-			end: clockTime,
-			addToCalendar: z.boolean(),
-		})
+		.extend({ ...typedPeriod.shape, addToCalendar: z.boolean() })
 		.transform(({ date, endDate, ...fields }, context) => {
-			const start = momentOf(date, fields.start, stored?.start);
-			const assignment = { ...fields, start, end: momentOf(endDate, fields.end, stored?.end) };
+			const assignment = { ...fields, ...spanOf({ ...fields, date, endDate }, stored) };
 			report(context, checkAssignment(assignment));
 			return assignment;
 		});

@@ -1,16 +1,23 @@
 import * as z from 'zod';
 
+import type { Role } from '@/domain/accounts/schemas';
 import type { Day, Instant } from '@/domain/days';
 import { requiredText } from '@/domain/fields';
 
 export const NOTICE_KINDS = ['assignment', 'quote', 'overdue', 'deadline', 'consent'] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
-/** The app words it in its own language, from `kind`, `subject` and `day`. */
+export const KINDS_BY_ROLE: Record<Role, readonly NoticeKind[]> = {
+	owner: NOTICE_KINDS,
+	office: ['assignment', 'quote', 'overdue', 'deadline'],
+	field: ['assignment', 'deadline'],
+};
+
+/** The app words it in its own language, from `topic`, `subject` and `day`. */
 export interface Notice {
 	/** Stays the same for as long as the notice says the same. */
 	key: string;
-	kind: NoticeKind;
+	topic: NoticeKind | 'cancelled' | 'tax';
 	/** When to show it; this may lie ahead. */
 	at: Instant;
 	subject: string;

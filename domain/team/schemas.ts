@@ -14,6 +14,7 @@ import {
 	requiredText,
 	singleLine,
 	vatRate,
+	withId,
 	withVersion,
 } from '@/domain/fields';
 import { says } from '@/domain/findings';
@@ -84,12 +85,14 @@ export const periodQuery = listQuery.extend({
 });
 export type PeriodQuery = z.infer<typeof periodQuery>;
 
-export const month = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/, says('date'));
+export const monthQuery = z.object({
+	month: z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/, says('date')),
+});
 
 export const payrollSettingsInput = z.object({ program: z.enum(PAYROLL_PROGRAMS), wageType });
 
-export const payrollExportInput = z.object({
-	month,
+export const payrollExportInput = monthQuery.extend({
+	...withId,
 	/** Sends the whole month again, for when the adviser imported none of its earlier files. */
 	isRestart: z.boolean().default(false),
 });

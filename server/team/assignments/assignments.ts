@@ -56,7 +56,7 @@ function viewer(scope: Scope, rows: Assignment[]) {
 			quoteId: scope.role === 'field' ? null : row.quoteId,
 			customerName: clients.get(row.customerId ?? '') ?? null,
 			members: row.memberIds.map((id) => ({ id, name: people.get(id) ?? '' })),
-			clashes: clashesOf(row, neighbours),
+			clashes: clashesOf(row, neighbours, people),
 		};
 	};
 }

@@ -11,6 +11,7 @@ import type { Scope } from '@/server/records/scope';
 
 import { assignmentView, listAssignments } from './assignments';
 import { calendarFile } from './calendarFile';
+import { jobOfQuote } from './fromQuote';
 import { addAssignment, changeAssignment, removeAssignment } from './saveAssignment';
 
 const viewById = (scope: Scope, id: string) =>
@@ -26,6 +27,7 @@ export const assignmentRoutes = new Hono<ApiEnv>()
 		const created = createOnce(scope, assignments, input, (id) => addAssignment(scope, input, id));
 		return c.json(assignmentView(scope, created), 201);
 	})
+	.get('/from-quote/:id', allowOffice, (c) => c.json(jobOfQuote(c.var.scope, c.req.param('id'))))
 	.get('/:id', allowMembers, (c) => c.json(viewById(c.var.scope, c.req.param('id'))))
 	.get('/:id/ics', allowMembers, (c) =>
 		download(c, calendarFile(c.var.scope, viewById(c.var.scope, c.req.param('id')))),

@@ -19,6 +19,7 @@ import type { Scope } from '@/server/records/scope';
 import { searchText } from '@/server/records/search';
 
 import type { Assignment } from './assignments';
+import { acceptedQuote } from './fromQuote';
 
 /** The event that the members named in it are notified of. */
 export const SCHEDULED = 'assignmentScheduled';
@@ -37,6 +38,7 @@ const NOTIFIED_FIELDS = [
 function checkedValues(scope: Scope, fields: AssignmentFields, before?: Assignment) {
 	refuseIfAny(checkAssignment(fields));
 	if (fields.customerId) getRecord(scope, customers, fields.customerId, 'customerId');
+	if (fields.quoteId && fields.quoteId !== before?.quoteId) acceptedQuote(scope, fields.quoteId);
 	const memberIds = [...new Set(fields.memberIds)];
 	for (const id of memberIds.filter((id) => !before?.memberIds.includes(id))) {
 		if (!getRecord(scope, members, id, 'memberIds').active) refuse('memberIds', 'deactivated');

@@ -1,0 +1,5 @@
+import { PayrollScreen } from '@/components/Payroll/PayrollScreen';
+
+export default function Payroll() {
+	return <PayrollScreen />;
+}
