@@ -6,7 +6,8 @@ import { searchText } from '@/server/records/search';
 
 export type Item = typeof items.$inferSelect;
 
-const searchOf = ({ name, description }: ItemFields) => searchText(name, description).slice(0, 400);
+export const searchOf = ({ name, description }: ItemFields) =>
+	searchText(name, description).slice(0, 400);
 
 export const addItem = (scope: Scope, fields: ItemFields, id?: string): Item =>
 	insertRecord(scope, items, { ...fields, search: searchOf(fields) }, id);

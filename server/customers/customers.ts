@@ -11,7 +11,7 @@ import { searchText } from '@/server/records/search';
 
 export type Customer = typeof customers.$inferSelect;
 
-const searchOf = ({ name, contactName, address, email }: CustomerFields) =>
+export const searchOf = ({ name, contactName, address, email }: CustomerFields) =>
 	searchText(name, contactName, address.street, address.postcode, address.city, email);
 
 export const addCustomer = (scope: Scope, fields: CustomerFields, id?: string): Customer =>

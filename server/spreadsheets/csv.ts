@@ -1,10 +1,14 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 
+import { MAX_IMPORT_ROWS } from '@/domain/sheets';
 import { refuse } from '@/server/http/refusal';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
+/** Blank rows included. Reading stops there, so that a huge file is refused quickly. */
+const MAX_RECORDS = 2 * MAX_IMPORT_ROWS;
 const OPTIONS = {
+	to: MAX_RECORDS,
 	relax_column_count: true,
 	relax_quotes: true,
 	record_delimiter: ['\r\n', '\n', '\r'],
@@ -37,6 +41,9 @@ export function parseCsv(text: string, field: string): string[][] {
 			delimiter: named ?? separatorOf(table),
 			ltrim: true,
 		});
+		if (records.length === MAX_RECORDS) {
+			refuse(field, 'rowLimit', { params: { max: MAX_IMPORT_ROWS } });
+		}
 		return records.map((cells) => cells.map(unguard));
 	} catch (error) {
 		if (!(error instanceof CsvError)) throw error;
