@@ -53,4 +53,3 @@ api.route('/receivables', receivableRoutes);
 api.route('/suppliers', supplierRoutes);
 api.route('/tax', taxRoutes);
 api.route('/texts', textRoutes);
-api.route('/time-entries', timeEntryRoutes);

@@ -77,7 +77,7 @@ const quote: Source = (scope, since) =>
 			at: answer.createdAt,
 			day: dayAt(answer.createdAt),
 			subject: `${doc.number} · ${doc.customerName}`,
-			link: `/docs/${doc.id}`,
+			link: `/sales/${doc.id}`,
 		}));
 
 /** Never scheduled ahead: the invoice may be paid before the device asks again. */
@@ -98,7 +98,7 @@ const overdue: Source = (scope) => {
 			at: scope.now,
 			day: doc.dueDate ?? scope.today,
 			subject: `${doc.number} · ${doc.customerName}`,
-			link: `/docs/${doc.id}`,
+			link: `/sales/${doc.id}`,
 		}));
 };
 
