@@ -1,6 +1,6 @@
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import { json, recordColumns } from '@/db/columns';
+import { boolean, json, recordColumns } from '@/db/columns';
 import type { TargetKind } from '@/domain/bank/claims';
 import type { MatchStatus } from '@/domain/bank/schemas';
 import type { BankAccess } from '@/server/bank/connector';
@@ -46,13 +46,13 @@ export const paymentMatches = sqliteTable(
 	{
 		...recordColumns(),
 		txId: text().notNull(),
-		kind: text().$type<TargetKind>().notNull(),
+		kind: text().$type<TargetKind | 'movement'>().notNull(),
 		docId: text().notNull(),
 		paymentId: text().notNull(),
 		/** With the transaction's sign. */
 		amount: integer().notNull(),
 		/** The payment was there before the match, and stays when the match is undone. */
-		isLink: integer({ mode: 'boolean' }).notNull(),
+		isLink: boolean().notNull(),
 		number: text().notNull(),
 		party: text().notNull(),
 		/** With `iban`, what recognises this payer next time. */

@@ -107,6 +107,7 @@ export const settlements = sqliteTable(
 	(t) => [
 		index('settlements_doc').on(t.docId, t.businessId),
 		index('settlements_amount').on(t.businessId, t.amount),
+		index('settlements_date').on(t.businessId, t.date),
 	],
 );
 

@@ -3,7 +3,7 @@ import type { Cents } from '@/domain/money';
 import type { Claim, Target } from './claims';
 import { groupBy } from './groupBy';
 import { namesLookalike } from './numberFinder';
-import { createPartyFinder, type KnownAccount } from './payers';
+import { createPartyFinder } from './payers';
 import type { Entry } from './statement';
 import { fitting, MAX_SUGGESTIONS, type Reason, type Suggestion, total } from './suggestion';
 
@@ -33,12 +33,12 @@ function indexByAmount(targets: readonly Target[]) {
 }
 
 /** Adds to the `earlier` suggestions those that the amount alone gives. */
-export function createAmountMatcher(targets: readonly Target[], accounts: readonly KnownAccount[]) {
+export function createAmountMatcher(targets: readonly Target[]) {
 	const withAmount = indexByAmount(targets);
 	const runs = groupBy(runsOf(targets), total);
-	const findParties = createPartyFinder(targets, accounts);
+	const findParties = createPartyFinder(targets);
 
-	function* candidates(entry: Entry): Generator<Suggestion> {
+	function* candidates(entry: Entry, knownParties: string[]): Generator<Suggestion> {
 		function* singles(reason: Reason, partyKey?: string) {
 			for (const { target } of withAmount(entry.amount, partyKey)) {
 				const claims = fitting([target], entry, false);
@@ -46,20 +46,20 @@ export function createAmountMatcher(targets: readonly Target[], accounts: readon
 			}
 		}
 		const sums = runs.get(entry.amount) ?? [];
-		const parties = findParties(entry);
+		const parties = new Set([...knownParties, ...findParties(entry.counterparty)]);
 		for (const partyKey of parties) {
 			yield* singles('payer', partyKey);
 			const claims = sums.find(([first]) => first?.target.partyKey === partyKey);
 			if (claims) yield { reason: 'payer', claims };
 		}
 		yield* singles('amount');
-		if (parties.length === 0 && sums[0]) yield { reason: 'amount', claims: sums[0] };
+		if (parties.size === 0 && sums[0]) yield { reason: 'amount', claims: sums[0] };
 	}
 
-	return (entry: Entry, earlier: Suggestion[]): Suggestion[] => {
+	return (entry: Entry, knownParties: string[], earlier: Suggestion[]): Suggestion[] => {
 		const found = [...earlier];
 		const offered = new Set(earlier.flatMap(({ claims }) => claims.map(({ target }) => target)));
-		for (const suggestion of candidates(entry)) {
+		for (const suggestion of candidates(entry, knownParties)) {
 			const isRuledOut = ({ target }: Claim) =>
 				offered.has(target) || namesLookalike(entry.purpose, target.number);
 			if (suggestion.claims.some(isRuledOut)) continue;

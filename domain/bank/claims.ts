@@ -1,8 +1,7 @@
 import type { Day } from '@/domain/days';
 import type { Cents } from '@/domain/money';
 
-export const TARGET_KINDS = ['invoice', 'expense'] as const;
-export type TargetKind = (typeof TARGET_KINDS)[number];
+export type TargetKind = 'invoice' | 'expense';
 
 /** A payment that somebody recorded by hand and that no transaction is linked to yet. */
 export interface RecordedPayment {
@@ -35,7 +34,7 @@ export interface Claim {
 }
 
 /** People record a payment for the day on which they heard of it. */
-const RECORDING_SLACK_DAYS = 14;
+export const RECORDING_SLACK_DAYS = 14;
 
 const DAY_MS = 86_400_000;
 

@@ -11,7 +11,9 @@ export const consentEndAfter = (approval: Instant): Instant =>
 export const reminderDay = (consentExpires: Instant): Day =>
 	addDays(berlinDay(new Date(consentExpires)), -WARNING_DAYS);
 
-export function consentState(consentExpires: Instant | null, now: Instant) {
+export type ConsentState = 'none' | 'valid' | 'ending' | 'ended';
+
+export function consentState(consentExpires: Instant | null, now: Instant): ConsentState {
 	if (!consentExpires) return 'none';
 	if (now >= consentExpires) return 'ended';
 	return berlinDay(new Date(now)) >= reminderDay(consentExpires) ? 'ending' : 'valid';

@@ -4,7 +4,6 @@ import { createAmountMatcher } from './amountMatcher';
 import { type Claim, claimsOn, type Target } from './claims';
 import { groupBy } from './groupBy';
 import { createNumberFinder, type Mention } from './numberFinder';
-import type { KnownAccount } from './payers';
 import type { Entry } from './statement';
 import { fitting, MAX_SUGGESTIONS, type Reason, type Suggestion, total } from './suggestion';
 
@@ -55,11 +54,11 @@ const SETTLING: Reason[] = ['number', 'several'];
  * Suggests what a booking pays: by amount and number, otherwise by the amount alone with the known
  * payer first. It books nothing. Give it the amount that is still unassigned.
  */
-export function createMatcher(unsorted: readonly Target[], accounts: readonly KnownAccount[] = []) {
+export function createMatcher(unsorted: readonly Target[]) {
 	const targets = [...unsorted].sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
 	const findNumbers = createNumberFinder(targets, ({ number }) => number);
 	const findBareNumbers = createNumberFinder(targets, ({ number }) => number.replace(/^\D+/, ''));
-	const byAmount = createAmountMatcher(targets, accounts);
+	const byAmount = createAmountMatcher(targets);
 
 	/** Without its prefix a number could be anything, so it counts only with the exact amount. */
 	const byBareNumber = (entry: Entry) =>
@@ -67,12 +66,13 @@ export function createMatcher(unsorted: readonly Target[], accounts: readonly Kn
 			SETTLING.includes(reason),
 		);
 
-	return (entry: Entry): Suggestion[] => {
+	/** `knownParties` are those whose documents the booking's account has settled before. */
+	return (entry: Entry, knownParties: string[] = []): Suggestion[] => {
 		if (entry.amount === 0) return [];
 		const named = namedTargets(findNumbers(entry.purpose), entry);
 		const found = named.length > 0 ? byNumber(named, entry) : byBareNumber(entry);
 		return found.some(({ reason }) => SETTLING.includes(reason))
 			? found.slice(0, MAX_SUGGESTIONS)
-			: byAmount(entry, found);
+			: byAmount(entry, knownParties, found);
 	};
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { movementInput } from '@/domain/expenses/schemas';
 import {
 	id,
 	listQuery,
@@ -13,8 +14,6 @@ import { iban } from '@/domain/identifiers';
 
 export const MATCH_STATUSES = ['unmatched', 'matched', 'ignored'] as const;
 export type MatchStatus = (typeof MATCH_STATUSES)[number];
-
-export const MAX_IMPORT_ROWS = 50_000;
 
 export const importInput = z.object({ fileKey: id, iban: optional(iban) });
 export type ImportInput = z.infer<typeof importInput>;
@@ -46,6 +45,8 @@ const share = z.object({
 export type Share = z.infer<typeof share>;
 
 export const matchInput = z.object({ matches: z.array(share).min(1).max(200), ...withVersion });
+
+export const movementMatchInput = movementInput.pick({ kind: true }).extend(withVersion);
 
 /** FinTS is written in Latin-1; another character would reach the bank as a wrong PIN. */
 const secret = z

@@ -22,11 +22,8 @@ const booking = (amount, purpose, more = {}) => ({
 	...more,
 });
 
-const suggest = (targets, entry, accounts = []) =>
-	createMatcher(
-		targets,
-		accounts,
-	)(entry).map(({ reason, claims }) =>
+const suggest = (targets, entry, knownParties = []) =>
+	createMatcher(targets)(entry, knownParties).map(({ reason, claims }) =>
 		[
 			reason,
 			...claims.map(({ target, amount, isSkonto, paymentId }) =>
@@ -182,9 +179,7 @@ describe('the amount', () => {
 	});
 
 	it('knows a payer by the account that paid before', () => {
-		const iban = 'DE89370400440532013000';
-		const accounts = [{ iban, partyKey: 'Praxis Müller' }];
-		expect(suggest(months, booking(147560, '', { counterpartyIban: iban }), accounts)).toEqual([
+		expect(suggest(months, booking(147560, ''), ['Praxis Müller'])).toEqual([
 			'payer RE2027-4:147560',
 			'amount RE2027-5:147560',
 		]);

@@ -2,6 +2,7 @@ import { XMLParser } from 'fast-xml-parser';
 
 import type { Entry, Statement } from '@/domain/bank/statement';
 import { type Cents, negate, sum } from '@/domain/money';
+import { all, textAt, textsAt } from '@/server/xmlPaths';
 
 import { unreadable } from './unreadable';
 import { accountName, checkedCents, checkedDay, purposeOr, requireEuro, toEntry } from './values';
@@ -10,31 +11,8 @@ const parser = new XMLParser({
 	removeNSPrefix: true,
 	parseTagValue: false,
 	htmlEntities: true,
-	ignoreAttributes: (name) => name !== 'Ccy',
+	ignoreAttributes: false,
 });
-
-const childOf = (node: unknown, name: string): unknown =>
-	typeof node === 'object' && node !== null ? Reflect.get(node, name) : undefined;
-
-const all = (node: unknown, path: string): unknown[] =>
-	path
-		.split('/')
-		.reduce((nodes, name) => nodes.flatMap((each) => childOf(each, name) ?? []), [node]);
-
-function textsAt(node: unknown, path: string): string[] {
-	return all(node, path)
-		.map((found) => childOf(found, '#text') ?? found)
-		.filter((text) => typeof text === 'string');
-}
-
-/** The first text under any of the paths: the versions of CAMT nest some values differently. */
-function textAt(node: unknown, ...paths: string[]): string {
-	for (const path of paths) {
-		const [text] = textsAt(node, path);
-		if (text) return text;
-	}
-	return '';
-}
 
 function signedAmount(node: unknown, place: number): Cents {
 	const written = textAt(node, 'Amt');

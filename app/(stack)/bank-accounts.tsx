@@ -1,0 +1,5 @@
+import { AccountsScreen } from '@/components/Bank/AccountsScreen';
+
+export default function BankAccountsRoute() {
+	return <AccountsScreen />;
+}

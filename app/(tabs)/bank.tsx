@@ -1,0 +1,5 @@
+import { BankScreen } from '@/components/Bank/BankScreen';
+
+export default function BankRoute() {
+	return <BankScreen />;
+}
