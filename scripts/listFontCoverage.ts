@@ -1,13 +1,13 @@
 // Run after changing templates/fonts: lists their characters, so that the server parses no font.
-import { readdirSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 
-import { openSync } from 'fontkit';
+import { create } from 'fontkit';
 
 const FOLDER = 'templates/fonts';
 
 const codePoints = readdirSync(FOLDER)
 	.filter((name) => name.endsWith('.ttf') && !name.includes('Bold'))
-	.map((name) => openSync(`${FOLDER}/${name}`))
+	.map((name) => create(readFileSync(`${FOLDER}/${name}`)))
 	.flatMap((font) =>
 		'characterSet' in font
 			? font.characterSet.filter((code) => font.hasGlyphForCodePoint(code))

@@ -9,6 +9,7 @@ import { handleError } from './http/errors';
 import { limitBody } from './http/input';
 import { refuse } from './http/refusal';
 import { SERVER_LANGUAGES } from './i18n';
+import { quotePageRoutes } from './quotePage/routes';
 import type { Services } from './services';
 
 const JSON_LIMIT_MB = 2;
@@ -36,6 +37,7 @@ export function createApp(services: Services) {
 		return next();
 	});
 	app.use(except('/api/files', limitBody(JSON_LIMIT_MB)));
+	app.route('/q', quotePageRoutes);
 	app.route('/api', api);
 	app.all('/api/*', () => refuse('', 'notFound', { status: 404 }));
 	app.onError(handleError);

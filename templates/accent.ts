@@ -12,7 +12,10 @@ function luminance([red = 0, green = 0, blue = 0]: number[]): number {
 }
 
 /** The business's colour as chosen, for rules, and darkened as far as text needs it. */
-export function accentOf({ accentColor }: BusinessProfile): { rule: string; text: string } {
+export function accentOf({ accentColor }: Pick<BusinessProfile, 'accentColor'>): {
+	rule: string;
+	text: string;
+} {
 	const rule = accentColor ?? NAVY;
 	let channels = [...Buffer.from(rule.slice(1), 'hex')];
 	while (luminance(channels) > LIGHTEST) {

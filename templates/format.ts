@@ -1,4 +1,4 @@
-import type { Day } from '@/domain/days';
+import { type Day, type Instant, TIME_ZONE } from '@/domain/days';
 import type { Address } from '@/domain/fields';
 import type { LetterLanguage } from '@/domain/languages';
 import { type Cents, toDecimal } from '@/domain/money';
@@ -16,6 +16,13 @@ function createFormat(locale: string, dateOptions: Intl.DateTimeFormatOptions) {
 	const [number, price] = [decimals(0), decimals(2)];
 	const euros = new Intl.NumberFormat(locale, { style: 'currency', currency: 'EUR' });
 	const days = new Intl.DateTimeFormat(locale, { ...dateOptions, timeZone: 'UTC' });
+	const moments = new Intl.DateTimeFormat(locale, {
+		...dateOptions,
+		hour: '2-digit',
+		minute: '2-digit',
+		timeZone: TIME_ZONE,
+		timeZoneName: 'short',
+	});
 	const countries = new Intl.DisplayNames(locale, { type: 'region' });
 	return {
 		/** A quantity, with the decimals that it needs. */
@@ -26,6 +33,7 @@ function createFormat(locale: string, dateOptions: Intl.DateTimeFormatOptions) {
 		money: (cents: Cents) => euros.format(Number(toDecimal(cents))),
 		percent: (value: string | number) => `${number(String(value))}${NO_BREAK}%`,
 		day: (day: Day) => days.format(new Date(day)),
+		moment: (instant: Instant) => moments.format(new Date(instant)),
 		/** The country is named only when it is not `home`. */
 		addressLines: ({ street, postcode, city, country }: Address, home = 'DE') => [
 			street,

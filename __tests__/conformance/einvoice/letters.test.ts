@@ -64,7 +64,11 @@ beforeAll(async () => {
 describe.each([...LETTERS])('%s', (name, letter) => {
 	it('passes our checks and every validator without a warning', () => {
 		expect(checkEInvoice(letter)).toEqual([]);
-		expect(faults.get(name).filter((fault) => !isCarriedCent(fault, letter))).toEqual([]);
+		expect(
+			faults
+				.get(name)
+				.filter((fault) => !isCarriedCent(fault, { ...letter.content, ...letter.figures })),
+		).toEqual([]);
 	});
 
 	it('prints the figures of its XML', () => {

@@ -90,8 +90,8 @@ export async function validate(documents) {
 }
 
 /** With gross prices or deductions the stored VAT may lie a cent from rate × net, as intended. */
-export function isCarriedCent(fault, { content, figures }) {
+export function isCarriedCent(fault, { priceMode, deductions }) {
 	const totals = /Payable total in XML is (\S+), but calculated total is (\S+) /.exec(fault);
-	const isCarried = content.priceMode === 'gross' || figures.deductions.length > 0;
+	const isCarried = priceMode === 'gross' || deductions.length > 0;
 	return isCarried && totals !== null && Math.abs(Number(totals[1]) - Number(totals[2])) < 0.015;
 }
