@@ -13,7 +13,7 @@ const forbid = (...patterns) => ({
 });
 
 module.exports = defineConfig([
-	{ ignores: ['dist', '.expo', '.cache', 'test-results', 'playwright-report'] },
+	{ ignores: ['dist', '.expo', '.cache', 'public/generated', 'test-results', 'playwright-report'] },
 	expo,
 	{
 		rules: {

@@ -9,16 +9,20 @@ interface DisclosureProps {
 	title: string;
 	summary?: string;
 	isInitiallyOpen?: boolean;
+	/** Give both to decide from outside whether it is open. */
+	isOpen?: boolean;
+	onToggle?: (isOpen: boolean) => void;
 	children: ReactNode;
 }
 
-export function Disclosure({ title, summary, isInitiallyOpen = false, children }: DisclosureProps) {
-	const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+export function Disclosure({ title, summary, isInitiallyOpen = false, children, ...outside }: DisclosureProps) {
+const [isOpenInside, setIsOpenInside] = useState(isInitiallyOpen);
+const { isOpen = isOpenInside, onToggle = setIsOpenInside } = outside;
 	return (
 		<View className='gap-3'>
 			<Touchable
 				aria-expanded={isOpen}
-				onPress={() => setIsOpen(!isOpen)}
+				onPress={() => onToggle(!isOpen)}
 				className='min-h-12 flex-row items-center gap-2 border-b border-divider'>
 				<View className='flex-1 py-1'>
 					<Text variant='strong'>{title}</Text>

@@ -1,10 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-
+import { Glyph } from '@/components/Glyph';
 import { useDirection } from '@/hooks/useDirection';
 import { useTheme } from '@/hooks/useTheme';
 import type { Tone } from '@/utils/theme/tokens';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof Glyph.glyphMap;
 
 interface IconProps {
 	name: IconName;
@@ -19,7 +18,7 @@ export function Icon({ name, size = 24, tone = 'ink' }: IconProps) {
 	const { colors } = useTheme();
 	const isMirrored = useDirection() === 'rtl' && /-(back|forward)/.test(name);
 	return (
-		<Ionicons
+		<Glyph
 			aria-hidden
 			name={name}
 			size={size}

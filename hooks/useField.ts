@@ -9,6 +9,7 @@ export interface BoundProps<Values extends FieldValues, Output> {
 	name: FieldPath<Values>;
 	/** By default the text `fields.<last part of name>`. */
 	label?: string;
+	isLabelHidden?: boolean;
 	hint?: string;
 	isDisabled?: boolean;
 	className?: string;
@@ -25,6 +26,7 @@ export function useField<Values extends FieldValues, Output>({
 	control,
 	name,
 	label,
+isLabelHidden,
 	hint,
 	isDisabled,
 	className,
@@ -39,6 +41,6 @@ export function useField<Values extends FieldValues, Output>({
 	const ownLabel = label ?? fieldLabel(i18n, name.slice(name.lastIndexOf('.') + 1));
 	return {
 		field,
-		frame: { label: ownLabel, hint, error: fieldState.error?.message, isDisabled, className },
+		frame: { label: ownLabel, isLabelHidden, hint, error: fieldState.error?.message, isDisabled, className },
 	};
 }

@@ -5,6 +5,10 @@ import { Platform } from 'react-native';
 
 import { confirm } from '@/utils/confirm';
 import { i18n } from '@/utils/i18n';
+import { createStore } from '@/utils/store';
+
+/** How many forms hold unsaved input. */
+export const unsavedForms = createStore(0);
 
 export const confirmDiscard = () =>
 	confirm({
@@ -24,6 +28,7 @@ export function useLeaveGuard(hasUnsavedInput: boolean) {
 		if (!hasUnsavedInput || Platform.OS !== 'web') return;
 		const handleUnload = (event: Event) => event.preventDefault();
 		window.addEventListener('beforeunload', handleUnload);
-		return () => window.removeEventListener('beforeunload', handleUnload);
+unsavedForms.set(unsavedForms.get() + 1);
+return () => {window.removeEventListener('beforeunload', handleUnload);unsavedForms.set(unsavedForms.get() - 1);};
 	}, [hasUnsavedInput]);
 }

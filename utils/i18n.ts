@@ -1,9 +1,12 @@
+import '@/utils/pluralRules';
+
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { type Language, LANGUAGES } from '@/domain/languages';
 import { LOADERS } from '@/locales/loaders';
+import { loadTexts } from '@/utils/loadTexts';
 import { preferences, setPreferences } from '@/utils/preferences';
 
 export const i18n = createInstance();
@@ -26,8 +29,8 @@ const offered = (code: string | null | undefined) =>
 export const currentLanguage = (): Language => offered(i18n.language) ?? 'de';
 
 async function showLanguage(language: Language) {
-	const texts = await LOADERS[language]?.();
-	for (const [namespace, bundle] of Object.entries(texts?.default ?? {})) {
+	const texts = await loadTexts(language);
+	for (const [namespace, bundle] of Object.entries(texts)) {
 		i18n.addResourceBundle(language, namespace, bundle);
 	}
 	await i18n.changeLanguage(language);

@@ -1,3 +1,4 @@
+import { isServerAt } from '@/utils/api/connection';
 import { setPreferences } from '@/utils/preferences';
 
 /** "office.example.org/sign-in" becomes "https://office.example.org"; null if it is no address. */
@@ -7,18 +8,11 @@ export function originOf(typed: string): string | null {
 	return host && !host.endsWith(':') ? scheme + host : null;
 }
 
-const WAIT_MS = 10_000;
 
 /** Keeps the address only if one of our servers answers there. */
 export async function connectTo(typed: string): Promise<boolean> {
 	const serverAddress = originOf(typed);
-	if (!serverAddress) return false;
-	const health = await fetch(`${serverAddress}/api/health`, {
-		signal: AbortSignal.timeout(WAIT_MS),
-	})
-		.then((response) => response.json())
-		.catch(() => null);
-	if (health?.status !== 'ok') return false;
+if (!serverAddress || !(await isServerAt(serverAddress))) return false;
 	await setPreferences({ serverAddress });
 	return true;
 }

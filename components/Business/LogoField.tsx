@@ -8,13 +8,14 @@ import { useAction } from '@/hooks/useAction';
 import { useField } from '@/hooks/useField';
 import { uploadFile } from '@/utils/api/files';
 import { pickFile } from '@/utils/files/pickFile';
+import type { LocalFile } from '@/utils/files/types';
 
 import type { BusinessCardProps } from './types';
 
 export function LogoField({ control }: BusinessCardProps) {
 	const { t } = useTranslation();
 	const { field, frame } = useField({ control, name: 'logoKey' });
-	const upload = useAction(uploadFile, { onSuccess: (fileKey) => field.onChange(fileKey) });
+	const upload = useAction((file: LocalFile) => uploadFile(file), { onSuccess: (fileKey) => field.onChange(fileKey) });
 	const handleChoose = async () => {
 		const file = await pickFile(['image/png', 'image/jpeg', 'image/webp']);
 		if (file) upload.run(file);

@@ -5,6 +5,8 @@ import { Text } from '@/components/Text';
 
 export interface FrameProps {
 	label: string;
+	/** For a table cell: only screen readers get the label. */
+	isLabelHidden?: boolean;
 	hint?: string;
 	error?: string;
 	isDisabled?: boolean;
@@ -17,6 +19,7 @@ export const inputLook = ({ error, isDisabled }: Pick<FrameProps, 'error' | 'isD
 /** The label above an input, and its error or hint beneath. */
 export function FieldFrame({
 	label,
+isLabelHidden,
 	hint,
 	error,
 	className = '',
@@ -24,7 +27,7 @@ export function FieldFrame({
 }: FrameProps & { children: ReactNode }) {
 	return (
 		<View className={`gap-1 ${className}`}>
-			{!!label && (
+			{!isLabelHidden && (
 				<Text variant='label' tone={error ? 'danger' : 'ink'}>
 					{label}
 				</Text>

@@ -12,11 +12,11 @@ interface InputProps extends FrameProps, TextInputProps {
 	ref?: Ref<TextInput>;
 }
 
-export function Input({ label, hint, error, isDisabled, className, ...input }: InputProps) {
+export function Input({ label, isLabelHidden, hint, error, isDisabled, className, ...input }: InputProps) {
 	const { colors } = useTheme();
 	const submit = use(SubmitContext);
 	return (
-		<FieldFrame {...{ label, hint, error, className }}>
+		<FieldFrame {...{ label, isLabelHidden, hint, error, className }}>
 			<TextInput
 				aria-label={label}
 				aria-invalid={!!error}

@@ -13,7 +13,7 @@ interface ToggleProps extends FrameProps {
 /** An on/off row, pressable along its whole width. */
 export function Toggle({ label, value, onChange, ...frame }: ToggleProps) {
 	return (
-		<FieldFrame {...frame} label=''>
+		<FieldFrame {...frame} label={label} isLabelHidden>
 			<Touchable
 				role='switch'
 				aria-label={label}

@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { WebView } from 'react-native-webview';
 
 import { toBase64 } from '@/utils/files/base64';
@@ -11,15 +12,9 @@ export interface PdfViewProps {
 
 /** Android's web view shows no PDF by itself, so it opens the server's viewer page. */
 export function PdfView({ bytes, label }: PdfViewProps) {
+	const { t } = useTranslation();
 	const view = useRef<WebView>(null);
-	const handleReady = () => view.current?.injectJavaScript(`showPdf('${toBase64(bytes)}');true`);
-	return (
-		<WebView
-			ref={view}
-			aria-label={label}
-			nestedScrollEnabled
-			source={{ uri: `${preferences.get().serverAddress}/pdf/index.html` }}
-			onMessage={handleReady}
-		/>
-	);
+	const uri = `${preferences.get().serverAddress}/pdf/index.html`;
+	const handleReady = () => view.current?.injectJavaScript(`showPdf(...${JSON.stringify([toBase64(bytes), t('noPreview')])});true`);
+	return <WebView ref={view} aria-label={label} nestedScrollEnabled source={{ uri }} onMessage={handleReady} />;
 }

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { StatusStrips } from '@/components/Offline/StatusStrips';
 import { useSession } from '@/context/SessionContext';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useNotifications } from '@/hooks/useNotifications';
@@ -16,7 +17,8 @@ export function AppShell() {
 	const { top, left, right } = useSafeAreaInsets();
 	return (
 		<View className='flex-1' style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
-			<View className='flex-1 flex-row'>
+<StatusStrips />
+<View className='flex-1 flex-row'>
 				{isWide && member && <SideRail />}
 				<View className='flex-1'>
 					<Stack screenOptions={{ headerShown: false }}>

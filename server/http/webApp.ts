@@ -16,7 +16,7 @@ const pageHeaders = secureHeaders({
 		styleSrc: ["'self'", "'unsafe-inline'"],
 		imgSrc: ["'self'", 'data:', 'blob:'],
 		connectSrc: ["'self'", 'data:', 'blob:'],
-		frameSrc: ['blob:'],
+		frameSrc: ["'self'", 'blob:'],
 		objectSrc: ['blob:'],
 		baseUri: ["'none'"],
 		formAction: ["'self'"],

@@ -1,3 +1,4 @@
+import { checkConnection } from '@/utils/api/connection';
 import { ApiError, NetworkError } from '@/utils/api/errors';
 import { i18n } from '@/utils/i18n';
 import { preferences } from '@/utils/preferences';
@@ -11,23 +12,23 @@ export {
 } from 'hono/client';
 
 /** Anything but our own error body comes from a proxy or another program at that address. */
-async function failureOf(response: Response) {
-	const body = await response.json().catch(() => null);
-	return body?.code ? new ApiError(response.status, body) : new NetworkError();
+async function failureOf(response: Response | null) {
+	const body = await response?.json().catch(() => null);
+	return response && body?.code ? new ApiError(response.status, body) : new NetworkError();
 }
 
 /** Calls `path` under `/api` as the signed-in user, and throws unless the answer is a success. */
 export async function apiFetch(path: RequestInfo | URL, init?: RequestInit): Promise<Response> {
+	if (init?.signal?.aborted) throw new NetworkError();
 	const token = sessionToken.get();
 	const headers = new Headers(init?.headers);
 	headers.set('Accept-Language', i18n.language);
 	if (token) headers.set('Authorization', `Bearer ${token}`);
 	const url = `${preferences.get().serverAddress}/api${String(path)}`;
-	const response = await fetch(url, { ...init, headers }).catch(() => {
-		throw new NetworkError();
-	});
-	if (response.ok) return response;
+	const response = await fetch(url, { ...init, headers }).catch(() => null);
+	if (response?.ok) return response;
 	const failure = await failureOf(response);
+	if (failure instanceof NetworkError) void checkConnection();
 	// A wrong password is a 401 too, but it names its field.
 	const isSignedOut = failure instanceof ApiError && failure.status === 401 && !failure.field;
 	if (isSignedOut && token && token === sessionToken.get()) await setToken(null);

@@ -3,10 +3,10 @@ import { appendFile, saveFile } from '@/utils/files/device';
 import type { FileContent, LocalFile } from '@/utils/files/types';
 
 /** Stores the file on the server and resolves to its `fileKey`. */
-export async function uploadFile(file: LocalFile): Promise<string> {
+export async function uploadFile(file: LocalFile, signal?: AbortSignal): Promise<string> {
 	const body = new FormData();
 	await appendFile(body, file);
-	const response = await apiFetch('/files', { method: 'POST', body });
+	const response = await apiFetch('/files', { method: 'POST', body, signal });
 	return (await response.json()).fileKey;
 }
 

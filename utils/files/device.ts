@@ -3,10 +3,11 @@ import { shareAsync } from 'expo-sharing';
 
 import type { FileContent, LocalFile } from './types';
 
+export const readBytes = ({ uri }: LocalFile) => new File(uri).bytes();
+
 /** Expo's fetch takes a file object, and names the part after it. */
-export async function appendFile(form: FormData, { uri, name, mimeType }: LocalFile) {
-	const file = new File(uri);
-	const part = { name, type: mimeType, bytes: () => file.bytes() };
+export async function appendFile(form: FormData, file: LocalFile) {
+const part = { name: file.name, type: file.mimeType, bytes: () => readBytes(file) };
 	form.append('file', part as unknown as Blob);
 }
 

@@ -1,7 +1,9 @@
 import type { FileContent, LocalFile } from './types';
 
-export async function appendFile(form: FormData, { uri, name }: LocalFile) {
-	form.append('file', await (await fetch(uri)).blob(), name);
+export const readBytes = async ({ uri }: LocalFile) => new Uint8Array(await (await fetch(uri)).arrayBuffer());
+
+export async function appendFile(form: FormData, file: LocalFile) {
+form.append('file', new Blob([await readBytes(file)], { type: file.mimeType }), file.name);
 }
 
 export async function saveFile({ bytes, mimeType, name = 'file' }: FileContent) {

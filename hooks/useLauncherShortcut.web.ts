@@ -1,0 +1,2 @@
+/** Only Android has a launcher. */
+export function useLauncherShortcut() {}
