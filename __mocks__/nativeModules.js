@@ -1,8 +1,15 @@
 // Stand-ins for what needs a device. A test that cares about one mocks it again for itself.
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('@react-native-community/datetimepicker', () => ({ DateTimePickerAndroid: { open: jest.fn() } }));
+jest.mock('@react-native-async-storage/async-storage', () =>
+	require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+	'react-native-safe-area-context',
+	() => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/datetimepicker', () => ({
+	DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
 jest.mock('@/components/Glyph', () => ({ Glyph: 'Glyph' }));
@@ -15,6 +22,8 @@ jest.mock('expo-quick-actions/hooks', () => ({ useQuickActionCallback: jest.fn()
 
 jest.mock('expo-notifications', () => ({
 	setNotificationHandler: jest.fn(),
+	getLastNotificationResponse: jest.fn(() => null),
+	cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
 	getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
 	addNotificationReceivedListener: jest.fn(() => ({ remove() {} })),
 	addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
@@ -40,4 +49,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 // Jest has no `import()`, so the two languages that tests read are loaded directly.
-jest.mock('@/locales/loaders', () => ({ LOADERS: { de: async () => require('@/locales/de'), en: async () => require('@/locales/en') } }));
+jest.mock('@/locales/loaders', () => ({
+	LOADERS: { de: async () => require('@/locales/de'), en: async () => require('@/locales/en') },
+}));

@@ -15,14 +15,18 @@ import type { BusinessCardProps } from './types';
 export function LogoField({ control }: BusinessCardProps) {
 	const { t } = useTranslation();
 	const { field, frame } = useField({ control, name: 'logoKey' });
-	const upload = useAction((file: LocalFile) => uploadFile(file), { onSuccess: (fileKey) => field.onChange(fileKey) });
+	const upload = useAction((file: LocalFile) => uploadFile(file), {
+		onSuccess: (fileKey) => field.onChange(fileKey),
+	});
 	const handleChoose = async () => {
 		const file = await pickFile(['image/png', 'image/jpeg', 'image/webp']);
 		if (file) upload.run(file);
 	};
 	return (
 		<FieldFrame {...frame}>
-			{!!field.value && <FilePreview fileKey={field.value} label={frame.label} height={96} />}
+			{typeof field.value === 'string' && (
+				<FilePreview fileKey={field.value} label={frame.label} height={96} />
+			)}
 			<View className='flex-row flex-wrap gap-2 pt-1'>
 				<Button
 					variant='outlined'

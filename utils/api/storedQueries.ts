@@ -18,32 +18,44 @@ type StoredQuery = DehydratedState['queries'][number];
 /** Enough of the token to tell two sign-ins apart, and far too little to use it. */
 const currentSignIn = () => sessionToken.get()?.slice(-8);
 
-const isWorthKeeping = ({ queryKey, state }: Query) => state.data !== undefined && queryKey[0] !== 'file';
+const isWorthKeeping = ({ queryKey, state }: Query) =>
+	state.data !== undefined && queryKey[0] !== 'file';
 
-const rank = ({ queryKey, state }: StoredQuery) => (ESSENTIAL.includes(queryKey[0]) ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt);
+const rank = ({ queryKey, state }: StoredQuery) =>
+	ESSENTIAL.includes(queryKey[0]) ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
 
 /** A query that failed offline still holds its last good data. */
-const settled = ({ queryKey, queryHash, state }: StoredQuery): StoredQuery => ({
-	queryKey,
-	queryHash,
-	state: { ...state, status: 'success', fetchStatus: 'idle', error: null, fetchFailureReason: null },
+const settled = ({ state, ...query }: StoredQuery): StoredQuery => ({
+	...query,
+	state: {
+		...state,
+		status: 'success',
+		fetchStatus: 'idle',
+		error: null,
+		fetchFailureReason: null,
+	},
 });
 
 function newestThatFit(queries: StoredQuery[]) {
 	let room = MOST_CHARACTERS;
-	return queries.sort((a, b) => rank(b) - rank(a)).filter((query) => {
-		const size = JSON.stringify(query).length;
-		if (size > room) return false;
-		room -= size;
-		return true;
-	});
+	return queries
+		.sort((a, b) => rank(b) - rank(a))
+		.filter((query) => {
+			const size = JSON.stringify(query).length;
+			if (size > room) return false;
+			room -= size;
+			return true;
+		});
 }
 
 async function save() {
 	const signIn = currentSignIn();
 	if (!signIn) return;
 	const { queries } = dehydrate(queryClient, { shouldDehydrateQuery: isWorthKeeping });
-	await AsyncStorage.setItem(KEY, JSON.stringify({ signIn, queries: newestThatFit(queries.map(settled)) }));
+	await AsyncStorage.setItem(
+		KEY,
+		JSON.stringify({ signIn, queries: newestThatFit(queries.map(settled)) }),
+	);
 }
 
 export async function restoreQueries() {
