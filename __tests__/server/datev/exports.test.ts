@@ -4,7 +4,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
-import { ADVISER, cellsOf, openBooks } from '@/__tests__/support/datev';
+import { openBooks } from '@/__tests__/support/datev';
+import { ADVISER, cellsOf } from '@/__tests__/support/datevFiles';
 import { clientFor, startServer } from '@/__tests__/support/office';
 import { openDatabase } from '@/db/connection';
 
