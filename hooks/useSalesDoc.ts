@@ -1,0 +1,25 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+
+import { unwrap } from '@/utils/api/client';
+import { docsApi } from '@/utils/api/sales';
+
+export const salesDocKey = (id: string | null | undefined) => ['docs', id];
+
+export const useSalesDoc = (id: string | null | undefined) =>
+	useQuery({
+		queryKey: salesDocKey(id),
+		queryFn: id ? () => unwrap(docsApi[':id'].$get({ param: { id } })) : skipToken,
+	});
+
+/** The chain of documents that this one belongs to. */
+export const useJob = (id: string) =>
+	useQuery({
+		queryKey: ['docs', id, 'job'],
+		queryFn: () => unwrap(docsApi[':id'].job.$get({ param: { id } })),
+	});
+
+export const useNextReminder = (id: string) =>
+	useQuery({
+		queryKey: ['docs', id, 'reminder'],
+		queryFn: () => unwrap(docsApi[':id'].reminder.$get({ param: { id } })),
+	});
