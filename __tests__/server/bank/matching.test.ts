@@ -1,3 +1,4 @@
+import { openBooks } from '@/__tests__/support/datev';
 import { at, expense } from '@/__tests__/support/expenses';
 import { openOffice } from '@/__tests__/support/office';
 import { camtOf, importFile } from '@/__tests__/support/statements';
@@ -277,4 +278,17 @@ it('books a fee once, and links one that was recorded by hand', async () => {
 	expect(office.banked()).toBe(-990);
 	await office.delete(`/movements/${id}`);
 	expect([(await office.tx(tx)).matchStatus, office.banked()]).toEqual(['unmatched', 0]);
+});
+
+it('brings a confirmed match into the DATEV export', async () => {
+	const books = await openBooks();
+	const invoice = await books.invoice(await books.addCustomer(), '2027-03-01', '200.00');
+	await books.exportTo('2027-03-05');
+	await importFile(
+		books,
+		camtOf([{ date: '2027-03-10', amount: '238.00', purpose: invoice.number }]),
+	);
+	const [{ id, suggestions }] = (await books.get('/bank/tx')).items;
+	await books.post(`/bank/tx/${id}/match`, { matches: suggestions[0].matches });
+	expect((await books.exportTo('2027-03-31')).short).toEqual(['238,00 S 1200 10001']);
 });
