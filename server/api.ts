@@ -17,6 +17,7 @@ import { docRoutes, receivableRoutes } from './sales/routes';
 import { taxRoutes } from './tax/routes';
 import { csvRoutes, importRoutes } from './imports/routes';
 import { assignmentRoutes } from './team/assignments/routes';
+import { billingRoutes } from './team/billing/routes';
 import { memberRoutes } from './team/members/routes';
 import { deviceRoutes } from './team/notices/routes';
 import { payrollRoutes } from './team/payroll/routes';
@@ -26,6 +27,7 @@ import { textRoutes } from './texts/routes';
 /** Everything under `/api`. The app's typed clients take each subject's routes, not this sum. */
 export const api = new Hono<ApiEnv>();
 
+api.route('/', billingRoutes);
 api.route('/adviser', adviserRoutes);
 api.route('/assignments', assignmentRoutes);
 api.route('/auth', authRoutes);

@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DateField, TimeField } from '@/components/Fields';
@@ -15,6 +16,7 @@ interface PeriodFieldsProps {
 }
 
 export function PeriodFields({ form: { control, getValues, setValue } }: PeriodFieldsProps) {
+	const { t } = useTranslation('team');
 	const date = useWatch({ control, name: 'date' });
 	const previous = useRef(date);
 
@@ -33,7 +35,12 @@ export function PeriodFields({ form: { control, getValues, setValue } }: PeriodF
 				<TimeField control={control} name='start' className='flex-[3]' />
 			</View>
 			<View className='flex-row gap-3'>
-				<DateField control={control} name='endDate' className='flex-[4]' />
+				<DateField
+					control={control}
+					name='endDate'
+					label={t('schedule.lastDay')}
+					className='flex-[4]'
+				/>
 				<TimeField control={control} name='end' className='flex-[3]' />
 			</View>
 		</>

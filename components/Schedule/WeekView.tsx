@@ -19,14 +19,15 @@ interface WeekViewProps {
 export function WeekView({ day, assignments }: WeekViewProps) {
 	const format = useFormat();
 	const today = useToday();
-	const lanes = weekOf(day).days.map((each) => (
-		<Lane
-			key={each}
-			title={format.day(each, WEEKDAY)}
-			day={each}
-			assignments={onDay(assignments, each)}
-			isToday={each === today}
-		/>
-	));
-	return useIsWide() ? <Grid minWidth={150}>{lanes}</Grid> : <View className='gap-3'>{lanes}</View>;
+	const isWide = useIsWide();
+	const lanes = weekOf(day)
+		.days.map((each) => ({
+			day: each,
+			assignments: onDay(assignments, each),
+			isToday: each === today,
+		}))
+		// On a phone, empty days would push the work out of view.
+		.filter((lane) => isWide || lane.isToday || lane.assignments.length > 0)
+		.map((lane) => <Lane key={lane.day} title={format.day(lane.day, WEEKDAY)} {...lane} />);
+	return isWide ? <Grid minWidth={150}>{lanes}</Grid> : <View className='gap-3'>{lanes}</View>;
 }

@@ -17,7 +17,7 @@ import { useToday } from '@/hooks/useToday';
 import { EntryDialog } from './EntryDialog';
 import { EntryRow } from './EntryRow';
 import { RunningCard } from './RunningCard';
-import { StartCard } from './StartCard';
+import { StartClock } from './StartClock';
 
 export function TimeScreen() {
 	const { t } = useTranslation(['team', 'common']);
@@ -36,7 +36,7 @@ export function TimeScreen() {
 			{running.entry ? (
 				<RunningCard key={running.entry.id} entry={running.entry} onEdit={handleEdit} />
 			) : (
-				<StartCard isDisabled={running.isLoading} />
+				<StartClock isDisabled={running.isLoading} />
 			)}
 			<Button variant='outlined' icon='add' label={t('time.add')} onPress={() => setOpen({})} />
 			<PeriodCard

@@ -47,6 +47,7 @@ export const timeEntries = sqliteTable(
 		notes: text(),
 		/** The invoice line that last took these hours. They are billed for as long as it stands. */
 		lineId: text(),
+		jobId: text(),
 	},
 	(table) => [
 		index('time_entries_list').on(table.businessId, table.start),

@@ -1,6 +1,6 @@
 #import "/report.typ": *
 #let d = json(bytes(sys.inputs.data))
-#show: report.with(title: "Stundennachweis", subtitle: d.period, business: d.business + " · " + d.period, date: d.today)
+#show: report.with(title: "Stundennachweis", subtitle: d.period, business: d.business + " · Stundennachweis " + d.period, date: d.today)
 
 #if d.pages.len() == 0 [In diesem Monat sind keine Stunden erfasst.]
 

@@ -43,7 +43,7 @@ export function entryViewer(scope: Scope, entries: TimeEntry[]) {
 		.from(assignments)
 		.where(inArray(assignments.id, ids))
 		.all();
-	return ({ lineId, ...entry }: TimeEntry) => ({
+	return ({ lineId, jobId, ...entry }: TimeEntry) => ({
 		...entry,
 		memberName: names.get(entry.memberId) ?? '',
 		assignmentTitle: jobs.find(({ id }) => id === entry.assignmentId)?.title ?? null,

@@ -15,6 +15,7 @@ import {
 	updateRecord,
 } from '@/server/records/records';
 import type { MemberScope, Scope } from '@/server/records/scope';
+import { billedAmong } from '@/server/team/billing/unbilled';
 
 import { entriesWithin, runningEntries, type TimeEntry } from './entries';
 
@@ -52,6 +53,12 @@ function checkEntry(scope: MemberScope, draft: Draft, before?: TimeEntry): void 
 	checkOverlap(scope, draft);
 }
 
+const BILLED_FIELDS = ['assignmentId', 'start', 'end', 'breakMin'] as const;
+
+function refuseIfBilled(scope: Scope, entry: TimeEntry): void {
+	if (billedAmong(scope, [entry])(entry)) refuse('', 'hoursBilled', { status: 409 });
+}
+
 /** Each event holds the entry as it then stood, so the log shows every earlier state. */
 function logged(scope: Scope, action: string, entry: TimeEntry): TimeEntry {
 	const { memberId, assignmentId, start, end, breakMin, notes } = entry;
@@ -73,7 +80,9 @@ export const changeEntry = (
 	atomically(scope, () => {
 		const before = getRecord(scope, timeEntries, id);
 		checkVersion(before, version);
-		checkEntry(scope, { ...before, ...fields }, before);
+		const draft = { ...before, ...fields };
+		if (BILLED_FIELDS.some((name) => draft[name] !== before[name])) refuseIfBilled(scope, before);
+		checkEntry(scope, draft, before);
 		const after = updateRecord(scope, timeEntries, before, fields);
 		return logged(scope, !before.end && after.end ? 'timeStopped' : 'timeChanged', after);
 	});
@@ -81,6 +90,7 @@ export const changeEntry = (
 export const removeEntry = (scope: Scope, id: string): void =>
 	atomically(scope, () => {
 		const entry = getRecord(scope, timeEntries, id);
+		refuseIfBilled(scope, entry);
 		logged(scope, 'timeDeleted', entry);
 		deleteRecord(scope, timeEntries, id);
 	});

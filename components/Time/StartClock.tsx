@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { Select } from '@/components/Fields';
 import { useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/useAction';
@@ -11,11 +11,11 @@ import { useToday } from '@/hooks/useToday';
 import { saveEntry } from './saveEntry';
 import { useAssignmentOptions } from './useAssignmentOptions';
 
-interface StartCardProps {
+interface StartClockProps {
 	isDisabled: boolean;
 }
 
-export function StartCard({ isDisabled }: StartCardProps) {
+export function StartClock({ isDisabled }: StartClockProps) {
 	const { t } = useTranslation('team');
 	const memberId = useSession().member?.id ?? '';
 	const options = useAssignmentOptions(useToday());
@@ -32,7 +32,7 @@ export function StartCard({ isDisabled }: StartCardProps) {
 		}),
 	);
 	return (
-		<Card>
+		<View className='gap-3'>
 			{options.length > 1 && (
 				<Select
 					label={t('fields.assignmentId')}
@@ -48,6 +48,6 @@ export function StartCard({ isDisabled }: StartCardProps) {
 				isBusy={start.isBusy}
 				isDisabled={isDisabled}
 			/>
-		</Card>
+		</View>
 	);
 }
