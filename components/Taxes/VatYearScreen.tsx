@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { EmptyState } from '@/components/EmptyState';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { yearOf } from '@/domain/days';
@@ -30,6 +31,7 @@ export function VatYearScreen() {
 			<QueryView query={periods}>
 				{({ items }) => (
 					<View>
+						{items.length === 0 && <EmptyState icon='calculator-outline' title={t('noEntries')} />}
 						{items.map((row) => (
 							<VatPeriodListRow key={row.period} row={row} />
 						))}

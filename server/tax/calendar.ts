@@ -1,4 +1,4 @@
-import { type Day, yearOf } from '@/domain/days';
+import { berlinDay, type Day, yearOf } from '@/domain/days';
 import { toDecimal } from '@/domain/money';
 import {
 	type DeadlineRules,
@@ -36,7 +36,7 @@ function stateOf(own: TaxReturn[], isDifferent: boolean) {
 	return own.some(({ status }) => status === 'submitted') ? 'submitted' : null;
 }
 
-/** The VAT periods of a year that have begun, or already hold something. Newest first. */
+/** A year's VAT periods, newest first, but for empty ones in the future or due before the setup. */
 export function vatYear(scope: Scope, year: number) {
 	const business = getBusiness(scope);
 	const rules = deadlineRules(scope, business);
@@ -47,12 +47,14 @@ export function vatYear(scope: Scope, year: number) {
 		const own = returns.filter((record) => record.period === period);
 		const filed = own.findLast(({ status }) => status === 'submitted');
 		const { from, to } = rangeOf(period);
-		if (from > scope.today && !filed && !holdsVat(now)) return [];
+		const dueDate = vatDueDate(period, rules);
+		const isOutside = from > scope.today || dueDate < berlinDay(new Date(business.createdAt));
+		if (isOutside && own.length === 0 && changedKeys({}, now).length === 0) return [];
 		const isDifferent = !!filed && changedKeys(filed.figures, now).length > 0;
 		const unfiled = to >= scope.today ? 'running' : 'open';
 		return {
 			period,
-			dueDate: vatDueDate(period, rules),
+			dueDate,
 			amount: toDecimal(figureOf(filed?.figures ?? now, 'kz83')),
 			state: stateOf(own, isDifferent) ?? (isOwed(scope, business, period) ? unfiled : 'notOwed'),
 		} as const;

@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 
 import type { LocalFile } from './types';
 
@@ -8,6 +8,6 @@ export async function readSecret({ uri }: LocalFile): Promise<string> {
 	try {
 		return await file.base64();
 	} finally {
-		file.delete();
+		if (uri.startsWith(Paths.cache.uri)) file.delete();
 	}
 }

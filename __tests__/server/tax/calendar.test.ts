@@ -49,6 +49,7 @@ describe('a small business', () => {
 		expect(await next(office)).toBeNull();
 		bookEffect(office, '2027-04-21', 'software', 'boughtEuServiceNoDeduction', 5000, 950);
 		expect(await next(office)).toMatchObject({ period: '2027-Q2', dueDate: '2027-07-12' });
+		bookEffect(office, '2027-03-20', 'revenue', 'smallBusiness', 50_000);
 		expect(await rows(office, 2027)).toEqual([
 			'2027-Q2 2027-07-12 9.50 running',
 			'2027-Q1 2027-04-12 0.00 notOwed',
@@ -71,6 +72,15 @@ it("deducts the special prepayment in its year's December alone", async () => {
 		'2027-11 2027-12-10 190.00 open',
 	]);
 	expect((await rows(office, 2026))[0]).toBe('2026-12 2027-01-11 190.00 open');
+});
+
+it('lists no empty periods from before the setup or in the future', async () => {
+	const office = await openOffice({ today: '2027-07-05' });
+	expect(await rows(office, 2026)).toEqual([]);
+	expect(await rows(office, 2027)).toEqual([
+		'2027-Q3 2027-10-11 0.00 running',
+		'2027-Q2 2027-07-12 0.00 open',
+	]);
 });
 
 it('refuses settings made from an older version', async () => {
