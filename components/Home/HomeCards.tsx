@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { DocumentsCard } from '@/components/Documents/DocumentsCard';
 import { TodayCard } from '@/components/Schedule/TodayCard';
 import { TaxDeadlineCard } from '@/components/Taxes/TaxDeadlineCard';
 import { ConsentBanner } from '@/components/Bank/ConsentBanner';
@@ -14,7 +15,7 @@ export function HomeCards() {
 
 			<TodayCard />
 
-			{isOffice && null /* documents */}
+			{isOffice && <DocumentsCard />}
 
 			{isOwner && <TaxDeadlineCard />}
 		</View>

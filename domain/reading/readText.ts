@@ -98,6 +98,7 @@ export function readText(texts: string[], source: TextSource, context: ReadingCo
 		demands: findDemands(sentences, letterType, deadlines),
 		deadlines,
 		invoice: null,
+		hasPage: true,
 		text,
 	};
 }

@@ -42,12 +42,19 @@ export interface RateShare {
 
 /** What is shown of an XML invoice, which has no page. Decimals are as the file has them. */
 export interface InvoiceView {
+	isCredit: boolean;
+	number: string | null;
+	date: Day | null;
+	currency: string;
+	seller: string | null;
 	sellerAddress: string;
 	buyer: string | null;
 	buyerAddress: string;
 	notes: string[];
 	lines: { text: string; qty: string | null; unit: string | null; net: string | null }[];
 	net: string | null;
+	taxes: { rate: number; vat: string | null }[];
+	gross: string | null;
 	payable: string | null;
 	terms: string | null;
 	iban: string | null;
@@ -76,6 +83,8 @@ export interface Reading {
 	demands: Demand[];
 	deadlines: Deadline[];
 	invoice: InvoiceView | null;
+	/** False for a bare XML file. */
+	hasPage: boolean;
 	text: string;
 }
 

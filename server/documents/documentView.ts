@@ -41,6 +41,7 @@ function readingView(scope: Scope, document: Document) {
 		proposal: reading && proposalOf(scope, document, reading),
 		/** The content of an e-invoice's XML, which is binding where a PDF page differs. */
 		invoice: reading?.invoice ?? null,
+		hasPage: reading?.hasPage ?? true,
 	};
 }
 

@@ -34,6 +34,8 @@ export function fileAway(scope: Scope, document: Document): Document {
 
 export function deleteDocument(scope: Scope, document: Document): void {
 	if (document.serial !== null) refuse('status', 'documentRetained', { status: 409 });
+	if (scope.role === 'field' && document.status === 'filed')
+		refuse('', 'forbidden', { status: 403 });
 	atomically(scope, () => {
 		deleteRecord(scope, documents, document.id);
 		logEvent(scope, document.id, 'documentDeleted', { fileName: document.fileName });

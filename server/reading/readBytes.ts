@@ -44,7 +44,7 @@ function embeddedInvoice({ attachments, pages }: Pdf, context: ReadingContext): 
 		try {
 			const reading = readEInvoice(bytes, context);
 			const text = pages.some(hasText) ? pages.join('\n\n') : reading.text;
-			return { ...reading, text };
+			return { ...reading, text, hasPage: true };
 		} catch (error) {
 			// Another kind of attachment, or a broken one: the page can still be read.
 			if (!(error instanceof Unreadable)) throw error;

@@ -8,7 +8,7 @@ import { Unreadable } from '@/server/reading/reader';
 import { all, textAt, textOf, textsAt } from '@/server/xmlPaths';
 
 import { invoiceView } from './invoiceView';
-import { centsOf, dayOf, lineOf, parseInvoice } from './parseInvoice';
+import { centsOf, dayOf, parseInvoice } from './parseInvoice';
 import type { Syntax } from './syntaxes';
 
 /** UNTDID 1001 codes whose positive amounts are credited. 380 and 384 carry their own sign. */
@@ -75,12 +75,10 @@ function taxModeOf(root: unknown, syntax: Syntax, seller: unknown): Reading['tax
 export function readEInvoice(bytes: Buffer, context: ReadingContext): Reading {
 	const { root, syntax, isCreditNote } = parseInvoice(bytes);
 	const [seller] = all(root, syntax.seller);
-	const currency = /^[A-Z]{3}$/.exec(textAt(root, syntax.currency))?.[0] ?? 'EUR';
 	const isCredit = isCreditNote || CREDIT_TYPES.includes(textAt(root, syntax.typeCode));
+	const invoice = invoiceView(root, syntax, isCredit);
+	const { seller: supplier, date: docDate, number, currency } = invoice;
 	const money = moneyOf(root, syntax, currency, isCredit);
-	const docDate = dayOf(textAt(root, syntax.date));
-	const supplier = lineOf(textAt(seller, ...syntax.party.name));
-	const invoice = invoiceView(root, syntax);
 	const owed = money.payable ?? money.gross;
 	const texts = [
 		supplier,
@@ -89,12 +87,12 @@ export function readEInvoice(bytes: Buffer, context: ReadingContext): Reading {
 		invoice.terms,
 	];
 	return {
-		...{ ...money, supplier, docDate, currency, invoice },
+		...{ ...money, supplier, docDate, number, currency, invoice },
+		hasPage: false,
 		source: 'eInvoice',
 		kind: 'incoming_invoice',
 		letterType: money.gross < 0 ? 'creditNote' : 'invoice',
 		vatId: findVatId(textsAt(seller, syntax.party.taxIds).join('\n'), context),
-		number: lineOf(textAt(root, syntax.number), 60),
 		taxMode: taxModeOf(root, syntax, seller),
 		paidVia: null,
 		tillId: null,

@@ -1,0 +1,1 @@
+export { TaxRecordsScreen as default } from '@/components/Documents/TaxRecordsScreen';
