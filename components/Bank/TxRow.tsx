@@ -37,7 +37,7 @@ export function TxRow({ tx, onOpen }: TxRowProps) {
 			trailing={
 				isSure && (
 					<IconButton
-						icon='checkmark-circle'
+						icon='checkmark-circle-outline'
 						tone='action'
 						label={t('confirmFor', { names: namesOf(best.matches) })}
 						isDisabled={!isOnline || match.isBusy}

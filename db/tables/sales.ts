@@ -73,6 +73,9 @@ export const salesDocs = sqliteTable(
 		index('sales_docs_open')
 			.on(t.businessId, t.dueDate, t.openTotal, t.retentionTotal, t.retentionRelease, t.search)
 			.where(sql`open_total > 0`),
+		index('sales_docs_overpaid')
+			.on(t.businessId, t.openTotal)
+			.where(sql`open_total < 0`),
 	],
 );
 

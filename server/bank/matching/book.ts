@@ -10,7 +10,8 @@ import {
 } from '@/domain/bank/claims';
 import { addDays, type Day } from '@/domain/days';
 import type { Cents } from '@/domain/money';
-import type { Scope } from '@/server/records/scope';
+import type { RecordTable } from '@/server/records/records';
+import { type Scope, visible } from '@/server/records/scope';
 
 export type BankTx = typeof bankTxs.$inferSelect;
 
@@ -42,9 +43,16 @@ export interface Book extends Payments {
 
 const A_YEAR = 366;
 
-/** Unlike a list of parameters, this takes any number of ids. */
-export const isAmong = (column: SQLiteColumn, ids: string[]): SQL =>
-	sql`${column} in (select value from json_each(${JSON.stringify(ids)}))`;
+/** The documents of these payments. `is true` keeps SQLite from scanning the business's index. */
+export function documentsOf(
+	scope: Scope,
+	table: RecordTable,
+	payments: Recorded[],
+	where: SQL,
+): SQL {
+	const ids = JSON.stringify(payments.map(({ docId }) => docId));
+	return sql`${table.id} in (select value from json_each(${ids})) and ${visible(scope, table, where)} is true`;
+}
 
 /** Recorded on nearly those days, or within a year of them with one of the amounts. */
 export function liesIn({ from, to, amounts }: Span, date: SQLiteColumn, amount: SQLiteColumn) {

@@ -8,7 +8,7 @@ import { payExpense, undoExpensePayment } from '@/server/expenses/payments';
 import { getRecord, updateRecord } from '@/server/records/records';
 import { type Scope, visible } from '@/server/records/scope';
 
-import { type Book, isAmong, liesIn, type Recorded } from './book';
+import { type Book, documentsOf, liesIn, type Recorded } from './book';
 
 const recordedWhere = (scope: Scope, where: SQL | undefined) =>
 	scope.db
@@ -32,13 +32,13 @@ const recordedWhere = (scope: Scope, where: SQL | undefined) =>
 		}));
 
 /** An expense counts upwards what the bank counts downwards. */
-function targetsWhere(scope: Scope, where: SQL, payments: Recorded[]): Target[] {
+function targetsWhere(scope: Scope, where: SQL | undefined, payments: Recorded[]): Target[] {
 	const { id, number, supplier, supplierId, listDate, openTotal } = documents;
 	const byDocument = groupBy(payments, ({ docId }) => docId);
 	return scope.db
 		.select({ id, number, supplier, supplierId, listDate, openTotal })
 		.from(documents)
-		.where(visible(scope, documents, where))
+		.where(where)
 		.all()
 		.map((row) => ({
 			kind: 'expense',
@@ -59,20 +59,15 @@ export const expenseBook: Book = {
 		return recordedWhere(scope, liesIn(mirrored, expensePayments.date, expensePayments.amount));
 	},
 	targets(scope, payments) {
-		const ids = payments.map(({ docId }) => docId);
 		return [
-			...targetsWhere(scope, sql`${documents.openTotal} <> 0`, payments),
-			...targetsWhere(
-				scope,
-				sql`${isAmong(documents.id, ids)} and ${documents.openTotal} = 0`,
-				payments,
-			),
-		];
+			visible(scope, documents, sql`${documents.openTotal} <> 0`),
+			documentsOf(scope, documents, payments, eq(documents.openTotal, 0)),
+		].flatMap((where) => targetsWhere(scope, where, payments));
 	},
 	find: (scope, docId) =>
 		targetsWhere(
 			scope,
-			eq(documents.id, docId),
+			visible(scope, documents, eq(documents.id, docId)),
 			recordedWhere(scope, eq(expensePayments.documentId, docId)),
 		)[0],
 	pay: (scope, tx, { target, amount }) =>

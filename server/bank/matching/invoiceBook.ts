@@ -8,7 +8,7 @@ import { toDecimal } from '@/domain/money';
 import { type Scope, visible } from '@/server/records/scope';
 import { recordPayment, recordRefund, undoPayment } from '@/server/sales/payments';
 
-import { type Book, isAmong, liesIn, type Recorded } from './book';
+import { type Book, documentsOf, liesIn, type Recorded } from './book';
 
 function recordedWhere(scope: Scope, where: SQL | undefined) {
 	const { id, docId, date, amount, kind, via, undoneAt } = settlements;
@@ -43,13 +43,13 @@ const COLUMNS = {
 	>`date(${salesDocs.date}, (${salesBodies.content} ->> '$.skonto.days') || ' days')`,
 };
 
-function targetsWhere(scope: Scope, where: SQL, payments: Recorded[]): Target[] {
+function targetsWhere(scope: Scope, where: SQL | undefined, payments: Recorded[]): Target[] {
 	const byInvoice = groupBy(payments, ({ docId }) => docId);
 	return scope.db
 		.select(COLUMNS)
 		.from(salesDocs)
 		.innerJoin(salesBodies, eq(salesBodies.docId, salesDocs.id))
-		.where(visible(scope, salesDocs, where))
+		.where(where)
 		.all()
 		.map(({ docId, number, customerId, party, date, open, retention, skonto, until }) => {
 			const reduced = open - retention - (skonto ?? 0);
@@ -72,21 +72,17 @@ export const invoiceBook: Book = {
 	recorded: (scope, span) =>
 		recordedWhere(scope, liesIn(span, settlements.date, settlements.amount)),
 	targets(scope, payments) {
-		const paid = isAmong(
-			salesDocs.id,
-			payments.map(({ docId }) => docId),
-		);
 		const { openTotal } = salesDocs;
 		return [
-			sql`${openTotal} > 0`,
-			sql`${openTotal} < 0`,
-			sql`${paid} and ${openTotal} = 0`,
+			visible(scope, salesDocs, sql`${openTotal} > 0`),
+			visible(scope, salesDocs, sql`${openTotal} < 0`),
+			documentsOf(scope, salesDocs, payments, eq(openTotal, 0)),
 		].flatMap((where) => targetsWhere(scope, where, payments));
 	},
 	find: (scope, docId) =>
 		targetsWhere(
 			scope,
-			eq(salesDocs.id, docId),
+			visible(scope, salesDocs, eq(salesDocs.id, docId)),
 			recordedWhere(scope, eq(settlements.docId, docId)),
 		)[0],
 	pay(scope, { bookingDate: date }, { target: { docId }, amount, isSkonto }) {
