@@ -17,7 +17,7 @@ async function refresh() {
 	if (turn !== latest) return;
 	offline.hidden = button.hidden = text !== null;
 	if (text === null) return;
-	const page = new DOMParser().parseFromString(text, 'text/html');
+	const page = new DOMParser().parseFromString(text.slice(text.indexOf('<main')), 'text/html');
 	if (!page.getElementById('update')) return location.assign(location.pathname);
 	for (const part of document.querySelectorAll('[data-live]')) {
 		part.replaceChildren(...page.getElementById(part.id).childNodes);
