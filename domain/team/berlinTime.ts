@@ -33,17 +33,26 @@ export interface Span {
 	end: Instant;
 }
 
+const midnights = new Map<Day, Instant>();
+
+/** Remembered, since a month of hours asks for the same few days a thousand times. */
+function midnightOf(day: Day): Instant {
+	const midnight = midnights.get(day) ?? instantOf(day);
+	midnights.set(day, midnight);
+	return midnight;
+}
+
 /** From the first moment of `from` to the first moment after `to`. */
 export const spanOfDays = (from: Day, to: Day): Span => ({
-	start: instantOf(from),
-	end: instantOf(addDays(to, 1)),
+	start: midnightOf(from),
+	end: midnightOf(addDays(to, 1)),
 });
 
 /** The days that a span touches; one that ends at midnight does not touch the next. */
 export function daysOf({ start, end }: Span): Day[] {
-	const days = [dayAt(start)];
-	const last = dayAt(shifted(end, -1));
-	for (let day = addDays(dayAt(start), 1); day <= last; day = addDays(day, 1)) days.push(day);
+	const first = dayAt(start);
+	const days = [first];
+	for (let day = addDays(first, 1); midnightOf(day) < end; day = addDays(day, 1)) days.push(day);
 	return days;
 }
 
