@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
 import { Figure } from '@/components/Figure';
 import { QueryView } from '@/components/QueryView';
+import { CustomerDocs } from '@/components/SalesList/CustomerDocs';
 import { Screen } from '@/components/Screen';
 import { useCustomer } from '@/hooks/useCustomers';
 import { useFormat } from '@/hooks/useFormat';
@@ -60,7 +61,7 @@ export function CustomerScreen({ id }: CustomerScreenProps) {
 								<CustomerFacts customer={customer} />
 							</>
 						}
-						side={null}
+						side={<CustomerDocs customerId={id} />}
 					/>
 				)}
 			</QueryView>

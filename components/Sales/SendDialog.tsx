@@ -10,7 +10,8 @@ import { type SendInput, sendInput } from '@/domain/sales/schemas';
 import { useCustomer } from '@/hooks/useCustomers';
 import { useServerInfo } from '@/hooks/useServerInfo';
 import { useZodForm } from '@/hooks/useZodForm';
-import { ApiError, unwrap } from '@/utils/api/client';
+import { unwrap } from '@/utils/api/client';
+import { ApiError } from '@/utils/api/errors';
 import { docsApi, type DocSummary, type SalesDoc } from '@/utils/api/sales';
 import { notify, notifyError } from '@/utils/notices';
 
@@ -44,7 +45,7 @@ export function SendDialog({
 	onRefused,
 }: SendDialogProps) {
 	const { t } = useTranslation('sales');
-	const hasMail = useServerInfo().data?.hasMail;
+	const hasMail = useServerInfo()?.hasMail;
 	const email = useCustomer(doc.customerId).data?.email ?? '';
 	const form = useZodForm(mailInput, {
 		values: { to: email, message: '' },
