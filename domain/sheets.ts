@@ -11,6 +11,8 @@ export interface SheetRow {
 
 export const MAX_IMPORT_ROWS = 50_000;
 
+const EXPONENT = /^-?\d([.,]\d+)?e[-+]?\d+$/i;
+
 export const cellText = (cell: Cell | undefined): string => String(cell ?? '');
 
 const markIn = (text: string): DecimalMark | undefined => {
@@ -28,6 +30,7 @@ export function decimalMarkOf(cells: readonly (Cell | undefined)[]): DecimalMark
 /** A decimal string. Null for what is no number, and for "1.250" unless `mark` settles it. */
 export function cellNumber(cell: Cell | undefined, mark?: DecimalMark): string | null {
 	if (typeof cell === 'number') return parseTypedNumber(String(cell), '.');
+	if (cell && EXPONENT.test(cell)) return cellNumber(Number(cell.replace(',', '.')));
 	return cell === undefined || (!mark && isAmbiguousNumber(cell))
 		? null
 		: parseTypedNumber(cell, mark);

@@ -35,3 +35,5 @@ it('reads 1.250 only once its column proves the decimal mark', () => {
 	expect(cellNumber('1.250', decimalMarkOf(['1.250', '7.50']))).toBe('1.250');
 	expect(cellNumber(1.255)).toBe('1.255');
 });
+
+it('reads a number in exponent form', () => expect(cellNumber('1,190E+01')).toBe('11.9'));

@@ -54,15 +54,12 @@ export function ImportReview({ kind, name, fileKey, picker, onDone }: ImportRevi
 						main={
 							<>
 								<ImportFaults preview={data} />
-								<ImportRows preview={data} />
-							</>
-						}
-						side={
-							<>
+
 								<ImportOptions preview={data} input={input} onChange={handleChange} />
 								<ColumnChoices preview={data} input={input} onChange={handleChange} />
 							</>
 						}
+						side={<ImportRows preview={data} />}
 					/>
 				)}
 			</QueryView>

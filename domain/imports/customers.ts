@@ -1,6 +1,6 @@
 import { type CustomerFields, customerInput } from '@/domain/customers/schemas';
 import { check } from '@/domain/findings';
-import { type Cell, cellText } from '@/domain/sheets';
+import { type Cell, cellNumber, cellText } from '@/domain/sheets';
 import { dateOrderOf, parseTypedDate } from '@/domain/typedDates';
 
 import { simplify } from './headings';
@@ -47,8 +47,8 @@ function addressOf(values: Values, knownCountry?: string) {
 }
 
 function daysOf(cell: Cell | undefined) {
-	const digits = /^(\d+)([.,]0+)?\s*(tage?|days?)?$/i.exec(cellText(cell))?.[1];
-	return digits ? Number(digits) : cell;
+	const days = cellNumber(cellText(cell).replace(/(tage?|days?)$/i, ''));
+	return days === null ? cell : Number(days);
 }
 
 function flagOf(cell: Cell | undefined) {

@@ -29,6 +29,29 @@ function faultsOf(row: number, values: Values, findings: Finding[]): RowFault[] 
 	});
 }
 
+const SHIFTED: Finding = { field: '', code: 'tooManyCells' };
+
+/** Remembers each row that it is asked about, and tells which record or earlier row it repeats. */
+function twinFinder<Fields, Stored extends Fields>(
+	{ keysOf }: ListReader<Fields>,
+	stored: Stored[],
+) {
+	const known = new Map<string, { record?: Stored; row?: number }>();
+	for (const record of stored) {
+		const entry = { record };
+		for (const key of keysOf(record)) known.set(key, entry);
+	}
+	return (fields: Fields, row: number) => {
+		const keys = keysOf(fields);
+		const found = keys.map((key) => known.get(key)).find(Boolean);
+		const twin = found && { ...found };
+		const entry = found ?? {};
+		entry.row ??= row;
+		for (const key of keys) known.set(key, entry);
+		return twin;
+	};
+}
+
 /** What importing the table would do to the `stored` records. */
 export function planImport<Fields, Stored extends Fields>(
 	table: Table,
@@ -45,11 +68,7 @@ export function planImport<Fields, Stored extends Fields>(
 		duplicates: [],
 	};
 	if (columnFaults.length > 0) return plan;
-	const known = new Map<string, { record?: Stored; row?: number }>();
-	for (const record of stored) {
-		const entry = { record };
-		for (const key of reader.keysOf(record)) known.set(key, entry);
-	}
+	const twinOf = twinFinder(reader, stored);
 	for (const { number: row, values, isShifted } of table.rows) {
 		const read = isShifted ? { findings: [SHIFTED] } : reader.read(values);
 		if (read.findings) {
@@ -57,19 +76,13 @@ export function planImport<Fields, Stored extends Fields>(
 			continue;
 		}
 		const fields = read.data;
-		const keys = reader.keysOf(fields);
-		const twin = keys.map((key) => known.get(key)).find(Boolean);
+		const twin = twinOf(fields, row);
 		if (twin) plan.duplicates.push({ row, fields, firstRow: twin.row ?? null });
 		if (!twin || rule === 'add') plan.additions.push({ row, fields });
 		if (rule === 'update' && twin?.record && !twin.row) {
 			const merged = reader.read(values, twin.record);
 			plan.updates.push({ record: twin.record, fields: merged.findings ? fields : merged.data });
 		}
-		const entry = twin ?? {};
-		entry.row ??= row;
-		for (const key of keys) known.set(key, entry);
 	}
 	return plan;
 }
-
-const SHIFTED: Finding = { field: '', code: 'tooManyCells' };

@@ -7,6 +7,12 @@ export const RULES = {
 		'POST /api/auth/login',
 		'POST /api/auth/signup',
 		'GET /api/health',
+		// The token in the link is the customer's credential.
+		'GET,POST /q/:token',
+		'GET /q/:token/confirmation',
+		'GET /q/:token/logo',
+		'GET /q/:token/pdf',
+		'GET,POST /q/:token/withdraw',
 	],
 	/** Every role. What a field employee gets from these is tested in `fieldEmployee.test.ts`. */
 	members: [
@@ -107,6 +113,7 @@ export const RULES = {
 		'POST /api/bank/tx/:id/undo',
 		'PUT /api/business',
 		'GET /api/csv/customers',
+		'GET /api/csv/docs',
 		'GET /api/csv/items',
 		'GET /api/documents/records',
 		'GET /api/exports',
