@@ -48,7 +48,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 	};
 });
 
-// Jest has no `import()`, so the two languages that tests read are loaded directly.
-jest.mock('@/locales/loaders', () => ({
+// Jest has no `require.context`, so the two languages that tests read are loaded directly.
+jest.mock('@/utils/languageLoaders', () => ({
 	LOADERS: { de: async () => require('@/locales/de'), en: async () => require('@/locales/en') },
 }));

@@ -1,16 +1,28 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
+import { orFromStock, stockOf } from '@/hooks/useOfflineStock';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { unwrap } from '@/utils/api/client';
-import { customersApi } from '@/utils/api/customers';
+import { type Customer, type CustomerDetail, customersApi } from '@/utils/api/customers';
+import { NetworkError } from '@/utils/api/errors';
 
-export const useCustomers = (q: string, isArchived = false) =>
-	usePagedQuery(['customers', 'list', q, isArchived], (cursor) =>
+export function useCustomers(q: string, isArchived = false) {
+	const list = usePagedQuery(['customers', 'list', q, isArchived], (cursor) =>
 		unwrap(customersApi.index.$get({ query: { q, cursor, archived: `${isArchived}` } })),
 	);
+	return isArchived ? list : orFromStock(list, 'customers', q);
+}
 
-export const useCustomer = (id: string | null | undefined) =>
-	useQuery({
+/** Offline, a customer who was never opened comes without the balance. */
+export function useCustomer(id: string | null | undefined) {
+	const { data, error, isPending, refetch } = useQuery({
 		queryKey: ['customers', id],
 		queryFn: id ? () => unwrap(customersApi[':id'].$get({ param: { id } })) : skipToken,
 	});
+	const kept =
+		error instanceof NetworkError
+			? stockOf<Customer>('customers')?.find((one) => one.id === id)
+			: undefined;
+	const customer: (Customer & Partial<CustomerDetail>) | undefined = data ?? kept;
+	return { data: customer, error, isPending, refetch };
+}

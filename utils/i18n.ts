@@ -5,7 +5,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { type Language, LANGUAGES } from '@/domain/languages';
-import { LOADERS } from '@/locales/loaders';
+import { LOADERS } from '@/utils/languageLoaders';
 import { loadTexts } from '@/utils/loadTexts';
 import { preferences, setPreferences } from '@/utils/preferences';
 

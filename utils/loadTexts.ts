@@ -1,4 +1,4 @@
 import type { Language } from '@/domain/languages';
-import { LOADERS } from '@/locales/loaders';
+import { LOADERS } from '@/utils/languageLoaders';
 
 export const loadTexts = async (language: Language) => (await LOADERS[language]?.())?.default ?? {};

@@ -1,7 +1,7 @@
 import { get, set } from 'idb-keyval';
 
 import type { Language } from '@/domain/languages';
-import { LOADERS } from '@/locales/loaders';
+import { LOADERS } from '@/utils/languageLoaders';
 
 /** The service worker stores no language, so a copy of each one used stays for an offline start. */
 export async function loadTexts(language: Language) {

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
 import { Figure } from '@/components/Figure';
@@ -14,6 +13,7 @@ import { useFormat } from '@/hooks/useFormat';
 
 import { CustomerFacts } from './CustomerFacts';
 import { CustomerMenu } from './CustomerMenu';
+import { NewSalesButtons } from './NewSalesButtons';
 
 interface CustomerScreenProps {
 	id: string;
@@ -22,6 +22,7 @@ interface CustomerScreenProps {
 export function CustomerScreen({ id }: CustomerScreenProps) {
 	const { t } = useTranslation(['customers', 'checks']);
 	const format = useFormat();
+	const money = (amount?: string) => (amount ? format.money(amount) : '–');
 	const query = useCustomer(id);
 	return (
 		<Screen
@@ -37,26 +38,14 @@ export function CustomerScreen({ id }: CustomerScreenProps) {
 								<Card>
 									{customer.archived && <Badge label={t('archived')} />}
 									<View className='flex-row flex-wrap gap-x-10 gap-y-2'>
-										<Figure label={t('balance')} value={format.money(customer.balance)} />
+										<Figure label={t('balance')} value={money(customer.balance)} />
 										<Figure
 											label={t('overdue')}
-											value={format.money(customer.overdueTotal)}
+											value={money(customer.overdueTotal)}
 											tone={Number(customer.overdueTotal) > 0 ? 'danger' : 'ink'}
 										/>
 									</View>
-									<View className='flex-row flex-wrap gap-2'>
-										<Button
-											label={t('newQuote')}
-											href={`/sales/new?type=quote&customerId=${id}`}
-											className='grow'
-										/>
-										<Button
-											variant='outlined'
-											label={t('newInvoice')}
-											href={`/sales/new?type=invoice&customerId=${id}`}
-											className='grow'
-										/>
-									</View>
+									<NewSalesButtons customerId={id} />
 								</Card>
 								<CustomerFacts customer={customer} />
 							</>

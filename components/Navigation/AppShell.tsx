@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StatusStrips } from '@/components/Offline/StatusStrips';
 import { useSession } from '@/context/SessionContext';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useOfflineStock } from '@/hooks/useOfflineStock';
 import { useNotifications } from '@/hooks/useNotifications';
 
 import { SideRail } from './SideRail';
@@ -13,12 +14,13 @@ import { SideRail } from './SideRail';
 export function AppShell() {
 	const { member } = useSession();
 	useNotifications();
+	useOfflineStock();
 	const isWide = useIsWide();
 	const { top, left, right } = useSafeAreaInsets();
 	return (
 		<View className='flex-1' style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
-<StatusStrips />
-<View className='flex-1 flex-row'>
+			<StatusStrips />
+			<View className='flex-1 flex-row'>
 				{isWide && member && <SideRail />}
 				<View className='flex-1'>
 					<Stack screenOptions={{ headerShown: false }}>

@@ -10,8 +10,8 @@ const SAVE_DELAY_MS = 400;
 /** Android reads at most 2 MB under one key, and the outbox must always find room beside it. */
 const MOST_CHARACTERS = 900_000;
 
-/** Without these no screen opens, so they go in first. */
-const ESSENTIAL: unknown[] = ['me', 'health', 'business'];
+/** Without these no screen opens and no draft can be written, so they go in first. */
+const ESSENTIAL: unknown[] = ['me', 'health', 'business', 'stock'];
 
 type StoredQuery = DehydratedState['queries'][number];
 

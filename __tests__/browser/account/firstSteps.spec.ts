@@ -36,6 +36,9 @@ test('check 1: a new account sets up its business and finds an empty Home', asyn
 	await press(page, 'Finish setup');
 
 	await expect(page.getByRole('heading', { name: 'Malerbetrieb Yılmaz' })).toBeVisible();
+	await expect(page.getByRole('link', { name: /Open receivables/ })).toContainText('€0.00');
+	await expect(page.getByRole('link', { name: /Overdue/ })).toContainText('€0.00');
+	await expect(page.getByRole('heading', { name: 'Create your first customer' })).toBeVisible();
 	await takeShots(page, 'home-empty');
 });
 
