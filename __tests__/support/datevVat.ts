@@ -1,4 +1,4 @@
-import { bookingsOf, cellsOf } from './datev';
+import { bookingsOf, cellsOf } from './datevFiles';
 
 // What DATEV makes of a row in SKR03, by its tax key or else by its Automatikkonto.
 // prettier-ignore

@@ -10,35 +10,26 @@ import { PROFIT_FORM_YEAR, PROFIT_LINES, profitSections } from '@/domain/tax/pro
 import { useFormat } from '@/hooks/useFormat';
 import type { TaxPeriod } from '@/utils/api/tax';
 
-import { FigureRow } from './FigureRow';
+import { FigureGroup } from './FigureGroup';
 
 interface ProfitLinesProps {
 	view: TaxPeriod;
 }
 
-export function ProfitLines({ view: { period, figures } }: ProfitLinesProps) {
+export function ProfitLines({ view }: ProfitLinesProps) {
+	const { period, figures } = view;
 	const { t } = useTranslation('tax');
 	const format = useFormat();
 	return (
 		<Card title={t('profit.fullTitle')}>
 			{profitSections(figures).map(({ name, lines, total }) => (
 				<View key={name} className='gap-2'>
-					{lines.length > 0 && (
-						<View>
-							<Text variant='label' tone='muted' role='heading' aria-level={3}>
-								{t(`sections.${name}`)}
-							</Text>
-							{lines.map((kz) => (
-								<FigureRow
-									key={kz}
-									period={period}
-									kz={kz}
-									amount={figures[kz]}
-									caption={t('profit.place', { line: PROFIT_LINES[kz], number: numberOf(kz) })}
-								/>
-							))}
-						</View>
-					)}
+					<FigureGroup
+						view={view}
+						title={t(`sections.${name}`)}
+						lines={lines}
+						captionOf={(kz) => t('profit.place', { line: PROFIT_LINES[kz], number: numberOf(kz) })}
+					/>
 					{total && (
 						<Row isTotal label={t(`kz.${total}`)} value={format.money(figures[total] ?? '0')} />
 					)}

@@ -10,7 +10,7 @@ import { isBase, RATE_OF_BASE, taxOnBase, vatSections } from '@/domain/tax/vatFo
 import { useFormat } from '@/hooks/useFormat';
 import type { TaxPeriod } from '@/utils/api/tax';
 
-import { FigureRow } from './FigureRow';
+import { FigureGroup } from './FigureGroup';
 
 interface VatFiguresProps {
 	view: TaxPeriod;
@@ -36,20 +36,13 @@ export function VatFigures({ view }: VatFiguresProps) {
 			<Card title={t('vat.fullTitle')}>
 				{sections.length === 0 && <Text tone='muted'>{t('vat.empty')}</Text>}
 				{sections.map(({ name, lines }) => (
-					<View key={name}>
-						<Text variant='label' tone='muted' role='heading' aria-level={3}>
-							{t(`sections.${name}`)}
-						</Text>
-						{lines.map((kz) => (
-							<FigureRow
-								key={kz}
-								period={view.period}
-								kz={kz}
-								amount={figures[kz]}
-								caption={captionOf(kz)}
-							/>
-						))}
-					</View>
+					<FigureGroup
+						key={name}
+						view={view}
+						title={t(`sections.${name}`)}
+						lines={lines}
+						captionOf={captionOf}
+					/>
 				))}
 				<Row
 					isTotal
