@@ -5,14 +5,19 @@ import { create } from 'fontkit';
 
 const FOLDER = 'templates/fonts';
 
+function charactersOf(name: string): number[] {
+	const font = create(readFileSync(`${FOLDER}/${name}`));
+	if (!('characterSet' in font)) throw new Error(`${name} is a collection of fonts`);
+	return font.characterSet.filter((code) => font.hasGlyphForCodePoint(code));
+}
+
+// Any text may be set in bold, so a character counts only if a family has it in both weights.
 const codePoints = readdirSync(FOLDER)
-	.filter((name) => name.endsWith('.ttf') && !name.includes('Bold'))
-	.map((name) => create(readFileSync(`${FOLDER}/${name}`)))
-	.flatMap((font) =>
-		'characterSet' in font
-			? font.characterSet.filter((code) => font.hasGlyphForCodePoint(code))
-			: [],
-	);
+	.filter((name) => name.endsWith('-Regular.ttf'))
+	.flatMap((name) => {
+		const bold = new Set(charactersOf(name.replace('Regular', 'Bold')));
+		return charactersOf(name).filter((code) => bold.has(code));
+	});
 
 const covered = new Set(codePoints);
 const sorted = [...covered].sort((a, b) => a - b);

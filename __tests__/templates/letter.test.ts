@@ -9,6 +9,7 @@ import {
 import { pagesOf, textOf } from '@/__tests__/support/printed';
 import { findUnprintable, letterFileName, renderLetter } from '@/templates/letter';
 import { giroCodeText } from '@/templates/letter/giroCode';
+import { firstUnprintable } from '@/templates/printable';
 
 const pdfOf = async (shape) => (await renderLetter(letterOf(shape), null)).pdf;
 const printed = async (shape) => textOf(await pdfOf(shape));
@@ -146,6 +147,17 @@ it('names each field with a character that no font has', () => {
 		{ field: 'lines.1.text', code: 'unprintable', params: { character: '🦄' } },
 		{ field: 'customer.name', code: 'unprintable', params: { character: '王' } },
 	]);
+});
+
+it('can set every character that it lets through, in both weights', async () => {
+	const all = Array.from({ length: 0x20000 }, (_, code) => String.fromCodePoint(code));
+	const text = all.filter((character) => !firstUnprintable(character)).join(' ');
+	const lines = text.match(/.{1,2000}/gsu).flatMap((part) => [
+		{ kind: 'section', text: part },
+		{ kind: 'text', text: part },
+	]);
+	expect(lines.length).toBeGreaterThan(10);
+	await expect(pdfOf({ format: 'pdf', lines })).resolves.toBeDefined();
 });
 
 it('makes a file name without path or special signs', () => {
