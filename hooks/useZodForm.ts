@@ -47,8 +47,8 @@ export function useZodForm<Values extends FieldValues, Output>(
 	{ isGuarded = true, ...options }: ZodFormOptions<NoInfer<Values>, NoInfer<Output>> = {},
 ) {
 	const form = useForm<Values, unknown, Output>({ ...options, resolver: resolverFor(schema) });
-	const [problem, setProblem] = useState<string>();
-	const { isDirty, isSubmitting } = form.formState;
+	const [refusal, setRefusal] = useState<string>();
+	const { isDirty, isSubmitting, errors } = form.formState;
 	useLeaveGuard(isGuarded && isDirty && !isSubmitting);
 
 	function showFindings(findings: Finding[]) {
@@ -59,18 +59,18 @@ export function useZodForm<Values extends FieldValues, Output>(
 			}),
 		);
 		const others = findings.filter((finding) => !shown.includes(finding));
-		setProblem(
+		setRefusal(
 			others.map((finding) => findingMessage(i18n, finding)).join('\n') || i18n.t('checkFields'),
 		);
 	}
 
 	function showError(error: unknown) {
 		if (error instanceof ApiError) showFindings(error.findings);
-		else setProblem(errorText(error));
+		else setRefusal(errorText(error));
 	}
 
 	async function run(save: (data: Output) => unknown, data: Output) {
-		setProblem(undefined);
+		setRefusal(undefined);
 		try {
 			await save(data);
 			form.reset(form.getValues(), { keepValues: true });
@@ -89,6 +89,8 @@ export function useZodForm<Values extends FieldValues, Output>(
 		)();
 	};
 
+const hasMarkedFields = Object.keys(errors).length > 0;
+const problem = refusal || (hasMarkedFields ? i18n.t('checkFields') : undefined);
 	return { ...form, submit, showError, problem, isDirty, isSubmitting };
 }
 

@@ -15,7 +15,7 @@ body { overflow: hidden; background: #f3ede2; }
 @media (prefers-color-scheme: dark) { body { background: #0d3b66; } }
 #root { display: flex; }
 body .font-sans { font-family: NotoSans, system-ui, sans-serif; }
-body :focus-visible { outline: 2px solid var(--action); outline-offset: 1px; scroll-margin: 64px; }
+body :focus-visible { outline: 2px solid var(--action); outline-offset: 1px; scroll-margin: 120px; }
 body [role='searchbox'] { outline: none; }
 body div:has(> [role='searchbox']:focus) { outline: 2px solid var(--action); }
 </style>

@@ -1,5 +1,7 @@
 import { Stack } from 'expo-router';
 
+import { NAVIGATOR_OPTIONS } from '@/components/Navigation/FocusedQueries';
+
 export default function StackLayout() {
-	return <Stack screenOptions={{ headerShown: false }} />;
+	return <Stack {...NAVIGATOR_OPTIONS} />;
 }

@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 
+import { NAVIGATOR_OPTIONS } from '@/components/Navigation/FocusedQueries';
 import { TabBar } from '@/components/Navigation/TabBar';
 import { IsTabContext } from '@/components/Screen';
 import { useLauncherShortcut } from '@/hooks/useLauncherShortcut';
@@ -10,7 +11,7 @@ export default function TabsLayout() {
 		<IsTabContext value>
 			<Tabs
 				backBehavior='history'
-				screenOptions={{ headerShown: false }}
+				{...NAVIGATOR_OPTIONS}
 				tabBar={() => <TabBar />}
 			/>
 		</IsTabContext>
