@@ -59,9 +59,7 @@ export function useZodForm<Values extends FieldValues, Output>(
 			}),
 		);
 		const others = findings.filter((finding) => !shown.includes(finding));
-		setRefusal(
-			others.map((finding) => findingMessage(i18n, finding)).join('\n') || i18n.t('checkFields'),
-		);
+		setRefusal(others.map((finding) => findingMessage(i18n, finding)).join('\n'));
 	}
 
 	function showError(error: unknown) {
@@ -89,8 +87,8 @@ export function useZodForm<Values extends FieldValues, Output>(
 		)();
 	};
 
-const hasMarkedFields = Object.keys(errors).length > 0;
-const problem = refusal || (hasMarkedFields ? i18n.t('checkFields') : undefined);
+	const hasMarkedFields = Object.keys(errors).length > 0;
+	const problem = refusal || (hasMarkedFields ? i18n.t('checkFields') : undefined);
 	return { ...form, submit, showError, problem, isDirty, isSubmitting };
 }
 
