@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,16 +12,14 @@ import { unwrap } from '@/utils/api/client';
 import { type Contract, contractsApi } from '@/utils/api/sales';
 import { confirm } from '@/utils/confirm';
 
-import { TermsDialog } from './TermsDialog';
-
 interface ContractCardProps {
 	contract: Contract;
+	onChange: () => void;
 }
 
-export function ContractCard({ contract }: ContractCardProps) {
+export function ContractCard({ contract, onChange }: ContractCardProps) {
 	const { t } = useTranslation(['sales', 'common', 'checks']);
 	const format = useFormat();
-	const [isChanging, setIsChanging] = useState(false);
 	const { id, customerName, next, endDate } = contract;
 	const api = contractsApi[':id'];
 	const draftNow = useAction(
@@ -70,7 +67,7 @@ export function ContractCard({ contract }: ContractCardProps) {
 							label: t('contract.change'),
 							icon: 'create-outline',
 							needsConnection: true,
-							onPress: () => setIsChanging(true),
+							onPress: onChange,
 						},
 						{
 							label: t('common:delete'),
@@ -93,7 +90,6 @@ export function ContractCard({ contract }: ContractCardProps) {
 					/>
 				)}
 			</View>
-			{isChanging && <TermsDialog contract={contract} onClose={() => setIsChanging(false)} />}
 		</Card>
 	);
 }

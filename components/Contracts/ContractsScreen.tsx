@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -6,17 +7,26 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useContracts } from '@/hooks/useSalesDocs';
+import type { Contract } from '@/utils/api/sales';
 
 import { ContractCard } from './ContractCard';
+import { TermsDialog } from './TermsDialog';
 
 export function ContractsScreen() {
 	const { t } = useTranslation(['sales', 'common']);
+	const [changing, setChanging] = useState<Contract | null>(null);
 	return (
 		<Screen title={t('common:modules.contracts')} isScrolling={false}>
 			<PagedList
 				list={useContracts()}
 				columns={useIsWide() ? 2 : 1}
-				renderItem={(contract) => <ContractCard key={contract.id} contract={contract} />}
+				renderItem={(contract) => (
+					<ContractCard
+						key={contract.id}
+						contract={contract}
+						onChange={() => setChanging(contract)}
+					/>
+				)}
 				empty={
 					<EmptyState
 						icon='repeat-outline'
@@ -26,6 +36,7 @@ export function ContractsScreen() {
 					</EmptyState>
 				}
 			/>
+			{changing && <TermsDialog contract={changing} onClose={() => setChanging(null)} />}
 		</Screen>
 	);
 }

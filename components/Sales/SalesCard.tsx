@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,7 +10,7 @@ import { useFormat } from '@/hooks/useFormat';
 import type { DocSummary } from '@/utils/api/sales';
 
 import { CardDetails } from './CardDetails';
-import { DocSheet } from './DocSheet';
+import { OpenForCard } from './CardDialogs';
 import { StatusBadge } from './StatusBadge';
 import { useDocTitle } from './useDocTitle';
 
@@ -21,13 +21,13 @@ interface SalesCardProps {
 	children?: ReactNode;
 }
 
-/** Give it its document's id as `key`: a list that recycles rows would hand its state on. */
+/** Stands inside `CardDialogs`, keyed by its document: a list that recycles rows would hand its state on. */
 export function SalesCard({ doc, showsOpen, children }: SalesCardProps) {
 	const { t } = useTranslation(['sales', 'common']);
 	const format = useFormat();
 	const title = useDocTitle()(doc);
 	const [isUnfolded, setIsUnfolded] = useState(false);
-	const [sheet, setSheet] = useState<'unused' | 'open' | 'closed'>('unused');
+	const open = use(OpenForCard);
 	const total = Number(doc.grossTotal) * (doc.type === 'credit' ? -1 : 1);
 
 	function dateLine() {
@@ -61,7 +61,7 @@ export function SalesCard({ doc, showsOpen, children }: SalesCardProps) {
 					<IconButton
 						icon='ellipsis-vertical'
 						label={t('common:more')}
-						onPress={() => setSheet('open')}
+						onPress={() => open({ doc, what: 'sheet' })}
 					/>
 					<IconButton
 						icon={isUnfolded ? 'chevron-up' : 'chevron-down'}
@@ -72,9 +72,6 @@ export function SalesCard({ doc, showsOpen, children }: SalesCardProps) {
 			</View>
 			{isUnfolded && <CardDetails doc={doc} />}
 			{children}
-			{sheet !== 'unused' && (
-				<DocSheet doc={doc} isOpen={sheet === 'open'} onClose={() => setSheet('closed')} />
-			)}
 		</Card>
 	);
 }

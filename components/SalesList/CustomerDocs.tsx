@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { QueryView } from '@/components/QueryView';
+import { CardDialogs } from '@/components/Sales/CardDialogs';
 import { SalesCard } from '@/components/Sales/SalesCard';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
@@ -18,7 +19,7 @@ export function CustomerDocs({ customerId }: CustomerDocsProps) {
 		<Section title={t('list.ofCustomer')}>
 			<QueryView query={{ ...list, data: list.firstPage && list.items }}>
 				{(docs) => (
-					<>
+					<CardDialogs>
 						{docs.length === 0 && <Text tone='muted'>{t('list.noneOfCustomer')}</Text>}
 						{docs.map((doc) => (
 							<SalesCard key={doc.id} doc={doc} />
@@ -26,7 +27,7 @@ export function CustomerDocs({ customerId }: CustomerDocsProps) {
 						{list.hasMore && (
 							<Button variant='plain' label={t('list.older')} onPress={list.loadMore} />
 						)}
-					</>
+					</CardDialogs>
 				)}
 			</QueryView>
 		</Section>

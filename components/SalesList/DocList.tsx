@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { PagedList } from '@/components/PagedList';
+import { CardDialogs } from '@/components/Sales/CardDialogs';
 import { SalesCard } from '@/components/Sales/SalesCard';
 import { addMonths, type Day, endOfMonth } from '@/domain/days';
 import type { DocListQuery } from '@/domain/sales/schemas';
@@ -37,26 +38,28 @@ export function DocList({ filter, header, empty }: DocListProps) {
 		]);
 
 	return (
-		<PagedList<Entry>
-			list={{
-				...list,
-				items: quarters.length > 0 ? grouped : docs,
-				...(isFolded && { hasMore: false, loadMore: () => {} }),
-			}}
-			header={header}
-			empty={empty}
-			getItemType={(entry) => ('quarter' in entry ? 'head' : 'doc')}
-			renderItem={(entry) =>
-				'quarter' in entry ? (
-					<GroupHead
-						quarter={entry.quarter}
-						isOpen={entry.id === from}
-						onPress={() => setChosen(entry.id === from ? null : entry.id)}
-					/>
-				) : (
-					<SalesCard key={entry.id} doc={entry} />
-				)
-			}
-		/>
+		<CardDialogs>
+			<PagedList<Entry>
+				list={{
+					...list,
+					items: quarters.length > 0 ? grouped : docs,
+					...(isFolded && { hasMore: false, loadMore: () => {} }),
+				}}
+				header={header}
+				empty={empty}
+				getItemType={(entry) => ('quarter' in entry ? 'head' : 'doc')}
+				renderItem={(entry) =>
+					'quarter' in entry ? (
+						<GroupHead
+							quarter={entry.quarter}
+							isOpen={entry.id === from}
+							onPress={() => setChosen(entry.id === from ? null : entry.id)}
+						/>
+					) : (
+						<SalesCard key={entry.id} doc={entry} />
+					)
+				}
+			/>
+		</CardDialogs>
 	);
 }

@@ -1,10 +1,10 @@
-import { useState } from 'react';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { OpenForCard } from '@/components/Sales/CardDialogs';
 import { SalesCard } from '@/components/Sales/SalesCard';
-import { StepDialog } from '@/components/Sales/StepDialog';
 import { Text } from '@/components/Text';
 import type { DocSummary } from '@/utils/api/sales';
 
@@ -14,7 +14,7 @@ interface ReceivableCardProps {
 
 export function ReceivableCard({ doc }: ReceivableCardProps) {
 	const { t } = useTranslation('sales');
-	const [step, setStep] = useState<'pay' | 'remind' | null>(null);
+	const open = use(OpenForCard);
 	const steps = doc.status === 'overdue' ? (['remind', 'pay'] as const) : (['pay'] as const);
 	const level = ([1, 2, 3] as const)[doc.reminderLevel - 1];
 	return (
@@ -31,12 +31,11 @@ export function ReceivableCard({ doc }: ReceivableCardProps) {
 						variant='outlined'
 						label={t(`steps.${one}`)}
 						needsConnection
-						onPress={() => setStep(one)}
+						onPress={() => open({ doc, what: one })}
 						className='grow'
 					/>
 				))}
 			</View>
-			{step && <StepDialog step={step} doc={doc} onClose={() => setStep(null)} />}
 		</SalesCard>
 	);
 }

@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Figure } from '@/components/Figure';
 import { PagedList } from '@/components/PagedList';
+import { CardDialogs } from '@/components/Sales/CardDialogs';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { useDebounced } from '@/hooks/useDebounced';
@@ -24,31 +25,33 @@ export function ReceivablesScreen() {
 	return (
 		<Screen title={t('common:modules.receivables')} isScrolling={false}>
 			<SearchField value={search} onChange={setSearch} />
-			<PagedList
-				list={list}
-				columns={useIsWide() ? 2 : 1}
-				header={
-					totals && (
-						<Card>
-							<View className='flex-row flex-wrap gap-x-10 gap-y-2'>
-								<Figure label={t('status.open')} value={format.money(totals.openTotal)} />
-								<Figure
-									label={t('status.overdue')}
-									value={format.money(totals.overdueTotal)}
-									tone={totals.overdueCount > 0 ? 'danger' : 'ink'}
-								/>
-							</View>
-						</Card>
-					)
-				}
-				empty={
-					<EmptyState
-						icon='checkmark-circle-outline'
-						title={t(search ? 'common:noMatches' : 'list.nothingOpen')}
-					/>
-				}
-				renderItem={(doc) => <ReceivableCard key={doc.id} doc={doc} />}
-			/>
+			<CardDialogs>
+				<PagedList
+					list={list}
+					columns={useIsWide() ? 2 : 1}
+					header={
+						totals && (
+							<Card>
+								<View className='flex-row flex-wrap gap-x-10 gap-y-2'>
+									<Figure label={t('status.open')} value={format.money(totals.openTotal)} />
+									<Figure
+										label={t('status.overdue')}
+										value={format.money(totals.overdueTotal)}
+										tone={totals.overdueCount > 0 ? 'danger' : 'ink'}
+									/>
+								</View>
+							</Card>
+						)
+					}
+					empty={
+						<EmptyState
+							icon='checkmark-circle-outline'
+							title={t(search ? 'common:noMatches' : 'list.nothingOpen')}
+						/>
+					}
+					renderItem={(doc) => <ReceivableCard key={doc.id} doc={doc} />}
+				/>
+			</CardDialogs>
 		</Screen>
 	);
 }

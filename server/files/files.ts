@@ -6,13 +6,19 @@ import type { Download } from '@/server/http/download';
 import { getRecord, insertRecord } from '@/server/records/records';
 import type { Scope } from '@/server/records/scope';
 
-/** `isOwnerOnly` keeps a file from office staff: exports, returns, statements. */
+interface NewFile extends Download {
+	/** Keeps it from office staff: exports, returns, statements. */
+	isOwnerOnly?: boolean;
+	/** An upload stays readable to its sender in any role; an invoice they once issued does not. */
+	isUpload?: boolean;
+}
+
 export function storeFile(
 	scope: Scope,
-	{ name, contentType, bytes, isOwnerOnly = false }: Download & { isOwnerOnly?: boolean },
+	{ name, contentType, bytes, isOwnerOnly = false, isUpload }: NewFile,
 ) {
 	return atomically(scope, () => {
-		const { memberId } = scope;
+		const memberId = isUpload ? scope.memberId : null;
 		const size = bytes.length;
 		const file = insertRecord(scope, files, { memberId, isOwnerOnly, name, contentType, size });
 		const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, size);

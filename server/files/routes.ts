@@ -24,6 +24,7 @@ export const fileRoutes = new Hono<ApiEnv>()
 		const { id } = storeFile(c.var.scope, {
 			name: singleLine(200).parse(file.name.slice(-120)) || 'file',
 			contentType: INERT_TYPES.test(file.type) ? file.type : 'application/octet-stream',
+			isUpload: true,
 			bytes: new Uint8Array(await file.arrayBuffer()),
 		});
 		return c.json({ fileKey: id }, 201);

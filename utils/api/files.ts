@@ -1,3 +1,5 @@
+import { parse as parseDisposition } from 'content-disposition';
+
 import { apiFetch } from '@/utils/api/client';
 import { appendFile, saveFile } from '@/utils/files/device';
 import type { FileContent, LocalFile } from '@/utils/files/types';
@@ -10,16 +12,12 @@ export async function uploadFile(file: LocalFile, signal?: AbortSignal): Promise
 	return (await response.json()).fileKey;
 }
 
-function fileNameIn(disposition: string) {
-	const encoded = /filename\*=UTF-8''([^;]+)/i.exec(disposition)?.[1];
-	return encoded ? decodeURIComponent(encoded) : /filename="([^"]+)"/.exec(disposition)?.[1];
-}
-
 /** The bytes that any route answers with, such as `/files/{fileKey}`. */
 export async function fetchFile(path: string, init?: RequestInit): Promise<FileContent> {
 	const response = await apiFetch(path, init);
 	const [mimeType = ''] = (response.headers.get('Content-Type') ?? '').split(';');
-	const name = fileNameIn(response.headers.get('Content-Disposition') ?? '');
+	const name = parseDisposition(response.headers.get('Content-Disposition') ?? '').parameters
+		.filename;
 	return { bytes: new Uint8Array(await response.arrayBuffer()), mimeType, name };
 }
 
