@@ -5,6 +5,8 @@ import { description, name, version } from '@/package.json';
 import { DEFAULT_MODEL, installModel } from './assistant/installModel';
 import { modelFolder } from './assistant/languageModel';
 import { readConfig } from './config';
+import { fillWithExample } from './demo/example';
+import { EXAMPLE_LOGIN } from './demo/exampleData';
 import { standInServices } from './demo/standIn';
 import { listen } from './listen';
 import { realServices } from './services';
@@ -35,8 +37,12 @@ program
 	.command('demo')
 	.description('serve an example business from memory; nothing is stored or sent')
 	.action(async () => {
-		const address = await listen(standInServices(readConfig(process.env)));
-		console.log(`The demo runs at ${address}`);
+		const services = standInServices(readConfig(process.env));
+		await fillWithExample(services);
+		const { email, password } = EXAMPLE_LOGIN;
+		console.log(
+			`The demo runs at ${await listen(services)}\nSign in as ${email}, password ${password}`,
+		);
 	});
 
 program
