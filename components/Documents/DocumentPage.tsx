@@ -7,7 +7,9 @@ import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { Disclosure } from '@/components/Disclosure';
 import { FilePreview } from '@/components/FilePreview';
+import { Text } from '@/components/Text';
 import { useSession } from '@/context/SessionContext';
+import type { ReadingFault } from '@/domain/documents/schemas';
 import { useAction } from '@/hooks/useAction';
 import { useIsWide } from '@/hooks/useIsWide';
 import { documentApi, type DocumentDetail } from '@/utils/api/documents';
@@ -15,6 +17,8 @@ import { uploadFile } from '@/utils/api/files';
 import { pickFile } from '@/utils/files/pickFile';
 
 import { InvoiceCard } from './InvoiceCard';
+
+const UNSHOWABLE: ReadingFault[] = ['fileDamaged', 'fileUnknown', 'fileTooManyPixels'];
 
 interface DocumentPageProps {
 	document: DocumentDetail;
@@ -27,7 +31,7 @@ export function DocumentPage({ document }: DocumentPageProps) {
 	const { height } = useWindowDimensions();
 	const isWide = useIsWide();
 	const [isEnlarged, setIsEnlarged] = useState(false);
-	const { id, version, fileKey, fileName, invoice, hasPage } = document;
+	const { id, version, fileKey, fileName, invoice, hasPage, failure } = document;
 	const attach = useAction(async () => {
 		const file = await pickFile();
 		if (!file) return;
@@ -49,6 +53,7 @@ export function DocumentPage({ document }: DocumentPageProps) {
 			</Banner>
 		);
 	}
+	if (failure && UNSHOWABLE.includes(failure)) return <Text variant='strong'>{fileName}</Text>;
 	const content = invoice && <InvoiceCard invoice={invoice} />;
 	if (content && !hasPage) return content;
 	return (

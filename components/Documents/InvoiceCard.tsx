@@ -29,17 +29,19 @@ export function InvoiceCard({ invoice }: InvoiceCardProps) {
 		<Card
 			title={t(invoice.isCredit ? 'invoice.credit' : 'invoice.title')}
 			icon='document-text-outline'>
-			{parties.map(({ label, name, address }) => (
-				<View key={label}>
-					<Text variant='label' tone='muted'>
-						{label}
-					</Text>
-					<Text variant='strong' selectable>
-						{name}
-					</Text>
-					{!!address && <Text selectable>{address}</Text>}
-				</View>
-			))}
+			{parties
+				.filter(({ name }) => name)
+				.map(({ label, name, address }) => (
+					<View key={label}>
+						<Text variant='label' tone='muted'>
+							{label}
+						</Text>
+						<Text variant='strong' selectable>
+							{name}
+						</Text>
+						{!!address && <Text selectable>{address}</Text>}
+					</View>
+				))}
 			<Row label={t('expenses:fields.number')} value={invoice.number} />
 			<Row label={t('expenses:fields.docDate')} value={invoice.date && format.day(invoice.date)} />
 			<View>

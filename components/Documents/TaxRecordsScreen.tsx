@@ -42,7 +42,7 @@ export function TaxRecordsScreen() {
 		const facts = [format.day(date), number, t('records.vat', { vat: format.money(vat) })];
 		return (
 			<ListRow
-				href={side === 'sale' ? `/docs/${id}` : `/documents/${id}`}
+				href={side === 'sale' ? `/sales/${id}` : `/documents/${id}`}
 				icon={side === 'sale' ? 'document-text-outline' : 'receipt-outline'}
 				title={name}
 				subtitle={facts.filter(Boolean).join(' · ')}

@@ -10,13 +10,13 @@ const LEGAL_FORM =
 const AUTHORITY =
 	/finanzamt|zollamt|gericht\b|kammer\b|anstalt|behoerde|krankenkasse|berufsgenossenschaft|rentenversicherung|agentur fuer arbeit|^(stadt|gemeinde|landkreis)\b|\w{4,}amt\b/;
 const NOT_A_NAME =
-	/^\W*(\w*rechnung|invoice|quittung|kassen(bon|zettel|beleg)|\w*beleg|gutschrift|mahnung|seite|page|kopie|herrn?|frau|firma|an|tel|fax|datum|www|eur|stylesheet)\b|willkommen|vielen dank|oeffnungszeit|stra(ss|b)e\b|str\.|\d{3}|@|[.!?]$/;
+	/^\W*(\w*rechnung|invoice|quittung|kassen(bon|zettel|beleg)|\w*beleg|gutschrift|mahnung|seite|page|kopie|herrn?|frau|firma|an|tel|fax|datum|www|eur|stylesheet)\b|willkommen|vielen dank|oeffnungszeit|stra(ss|b)e\b|str\.|\d{3}| \d+ ?[a-z]?$|@|[.!?]$/;
 const SLOGAN = / \p{Ll}{3,}[.!?]$/u;
 const THIRD_PARTY = /\biban\b|\bbic\b|bank\b|sparkasse|payment|registergericht|\bhr[ab]\b/;
 
 /** A letterhead may go on with the address or a slogan. */
 const firstPart = (line: string) =>
-	(line.split(/ {2,}| [—–|·•*-] |[|·•]|, /)[0] ?? '').replace(
+	(line.split(/ [—–|·•*-] |[|·•]|, /)[0] ?? '').replace(
 		/^([^\p{L}\d]|\p{Ll}\p{Ll}? )+|[^\p{L}\d.)]+$/gu,
 		'',
 	);
@@ -26,22 +26,25 @@ function isNameLike(name: string): boolean {
 	return /\p{L}{4}/u.test(name) && letters > name.length * 0.7 && !NOT_A_NAME.test(plain(name));
 }
 
-/** Everything from the salutation of an address to its postcode names the recipient. */
-function withoutRecipient(lines: string[], ownName: string): string[] {
+/** The cells of each line, without the recipient: the business, or whoever follows "Herrn". */
+function withoutRecipient(lines: string[], ownName: string): string[][] {
 	const own = supplierKey(ownName);
-	const start = lines.findIndex((line) => /^(herrn?|frau|firma|an|bill to):?$/i.test(line));
-	return lines.filter(
-		(line, index) =>
-			!(start >= 0 && index === start + 1) && !supplierKey(firstPart(line)).startsWith(own),
-	);
+	const isAddressed = (index: number) =>
+		/^(herrn?|frau|firma|an|bill to):?$/i.test(lines[index - 1] ?? '');
+	return lines
+		.filter((_, index) => !isAddressed(index))
+		.map((line) => line.split(/ {2,}/).filter((cell) => !supplierKey(cell).startsWith(own)));
 }
 
 export function senderVotes(allLines: string[], { ownName }: ReadingContext): Vote<string>[] {
 	// OCR often takes the m of GmbH for two letters.
-	const lines = withoutRecipient(allLines, ownName).map((line) =>
-		line.replace(/\bG[a-z]{1,2}bH\b/, 'GmbH'),
-	);
-	const head = lines.slice(0, 8).filter((line) => amountsIn(line).length === 0);
+	const mended = allLines.map((line) => line.replace(/\bG[a-z]{1,2}bH\b/, 'GmbH'));
+	const rows = withoutRecipient(mended, ownName);
+	const lines = rows.flat();
+	const head = rows
+		.slice(0, 8)
+		.filter((cells) => amountsIn(cells.join(' ')).length === 0)
+		.flat();
 	const firmIn = (line: string) =>
 		THIRD_PARTY.test(plain(line)) ? [] : (LEGAL_FORM.exec(firstPart(line))?.[1] ?? []);
 	const named = head.flatMap((line) =>

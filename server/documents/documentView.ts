@@ -1,9 +1,11 @@
 import { explain } from '@/domain/assistant/explain';
 import { type Cents, toDecimal } from '@/domain/money';
+import { findingText } from '@/locales/describeFinding';
 import { factsOf, translationsOf } from '@/server/assistant/explanations';
 import { getBusiness } from '@/server/business/business';
 import { findDuplicate } from '@/server/expenses/duplicates';
 import { paymentsOf } from '@/server/expenses/expenseJournal';
+import { i18nFor } from '@/server/i18n';
 import type { Scope } from '@/server/records/scope';
 
 import { type Document, readingOf } from './documents';
@@ -38,6 +40,7 @@ function readingView(scope: Scope, document: Document) {
 	return {
 		summary: reading && explain(factsOf(document, reading), locale).summary,
 		translations: Object.fromEntries(done.map(({ language, text }) => [language, text])),
+		failureMessage: document.failure && findingText(i18nFor(locale), { code: document.failure }),
 		proposal: reading && proposalOf(scope, document, reading),
 		/** The content of an e-invoice's XML, which is binding where a PDF page differs. */
 		invoice: reading?.invoice ?? null,
