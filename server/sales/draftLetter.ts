@@ -11,7 +11,7 @@ import { getRecord } from '@/server/records/records';
 import type { Scope } from '@/server/records/scope';
 
 import { getDoc, issuedLetter, referenceTo, type SalesDoc } from './docs';
-import { billingOf } from './orders';
+import { billingOf, isOrdered } from './orders';
 import { correctionsOf, deductionsOf, downPaymentsOf } from './receivables';
 
 /** Where a draft stands in its job. */
@@ -22,6 +22,7 @@ export type DraftPlace = Pick<
 
 function billsTheRest(scope: Scope, draft: DraftPlace, content: Content): boolean {
 	const quote = getDoc(scope, draft.sourceId ?? '');
+	if (!isOrdered(quote)) return false;
 	const { order, billed, isClosed } = billingOf(scope, quote, { exceptId: draft.id });
 	return !isClosed && !linesLeft(order, [...billed, content]).some(isItem);
 }

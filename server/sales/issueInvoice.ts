@@ -4,7 +4,7 @@ import { negate } from '@/domain/money';
 import { checkTaxMode } from '@/domain/sales/issueChecks';
 import { invoicePostings } from '@/domain/sales/postings';
 import { taxDayOf } from '@/domain/sales/proposals';
-import { openOn, shareOfMoney, shareOfOpen } from '@/domain/sales/receivable';
+import { openOn, shareOfOpen } from '@/domain/sales/receivable';
 import { getBusiness } from '@/server/business/business';
 import { refuse, refuseIfAny } from '@/server/http/refusal';
 import { post } from '@/server/ledger/journal';
@@ -13,7 +13,7 @@ import type { Scope } from '@/server/records/scope';
 import { jobDocs, type SalesDoc } from './docs';
 import type { IssueRules } from './issue';
 import { downPaymentsOf, type Invoice, isStanding, settlementsOf } from './receivables';
-import { getInvoice, refreshBalance, settle } from './settlements';
+import { getInvoice, moveMoney, refreshBalance, settle } from './settlements';
 
 const cancellationOf = (job: SalesDoc[], reissue: SalesDoc) =>
 	job.find(
@@ -37,11 +37,6 @@ function takeOverPayments(scope: Scope, reissue: Invoice, cancelled: Invoice): v
 	const paid = negate(openOn(cancelled).gross);
 	if (paid <= 0 || cancelled.doc.customerId !== reissue.doc.customerId) return;
 	const entry = { date: reissue.doc.date, causeId: reissue.docId };
-	settle(scope, cancelled, {
-		...entry,
-		kind: 'offset',
-		amounts: shareOfMoney(cancelled, negate(paid)),
-	});
 	const waived = settlementsOf(scope, cancelled.doc).filter(({ undoneBy }) => undoneBy);
 	let invoice = reissue;
 	for (const { kind, amount } of waived) {
@@ -53,7 +48,7 @@ function takeOverPayments(scope: Scope, reissue: Invoice, cancelled: Invoice): v
 				amounts: shareOfOpen(invoice, part),
 			}).invoice;
 	}
-	settle(scope, invoice, { ...entry, kind: 'offset', amounts: shareOfMoney(invoice, paid) });
+	moveMoney(scope, cancelled, invoice, paid, entry);
 }
 
 export const INVOICE_RULES: IssueRules = {

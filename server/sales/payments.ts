@@ -11,7 +11,7 @@ import type { Scope } from '@/server/records/scope';
 
 import type { SalesDoc } from './docs';
 import { finalInvoiceFor, type Invoice, invoiceOf, type StoredSettlement } from './receivables';
-import { getInvoice, settle, unsettle } from './settlements';
+import { getInvoice, moveMoney, settle, unsettle } from './settlements';
 
 /** Catches a mistyped payment: § 48 EStG withholds 15 %, and Skonto beyond 10 % must be agreed. */
 const MOST_PERCENT = { skonto: '10', taxWithheld: '15', writeOff: '100' };
@@ -103,6 +103,21 @@ export function recordRefund(scope: Scope, docId: string, input: RefundInput): S
 export const isUndoable = ({ kind, undoneAt }: StoredSettlement): boolean =>
 	!undoneAt && !['credit', 'closing', 'offset'].includes(kind);
 
+/** Money that a cancelled invoice passed on to its reissue comes back once it turns out not to exist. */
+function takeBackFromReissue(scope: Scope, docId: string): void {
+	const invoice = getInvoice(scope, docId);
+	const missing = openOn(invoice).gross;
+	if (invoice.doc.status !== 'cancelled' || missing <= 0) return;
+	const moved = invoice.settlements.find(
+		({ kind, causeId }) => kind === 'offset' && causeId !== docId,
+	);
+	if (!moved?.causeId) refuse('id', 'undoRefund', { status: 409 });
+	const reissue = getInvoice(scope, moved.causeId);
+	refuseIfDeducted(scope, reissue.doc);
+	moveMoney(scope, reissue, invoice, missing, { date: moved.date, causeId: moved.causeId });
+	takeBackFromReissue(scope, reissue.docId);
+}
+
 /** Also undoes the Skonto, write-off or withholding that came with a payment. */
 export function undoPayment(scope: Scope, settlementId: string): void {
 	atomically(scope, () => {
@@ -113,6 +128,7 @@ export function undoPayment(scope: Scope, settlementId: string): void {
 		refuseIfDeducted(scope, invoice.doc);
 		const companions = invoice.settlements.filter(({ causeId }) => causeId === settlement.id);
 		for (const one of [settlement, ...companions]) unsettle(scope, one);
+		takeBackFromReissue(scope, invoice.docId);
 		const { amount, date } = settlement;
 		logEvent(scope, invoice.docId, 'undone', { amount: toDecimal(amount), date });
 	});

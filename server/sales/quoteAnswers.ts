@@ -16,7 +16,7 @@ import type { Services } from '@/server/services';
 
 import { getDoc, isDraft, issuedLetter, referenceTo, type SalesDoc } from './docs';
 import { issueQuote } from './finalise';
-import { answerTo, contractFor, invoicesFor, isOrdered } from './orders';
+import { answerTo, contractFor, invoicesFor, isOrdered, refreshOrder } from './orders';
 import { renderFiles } from './render';
 
 type Answer = typeof quoteAnswers.$inferSelect;
@@ -50,7 +50,8 @@ function storeAnswer(
 			confirmationKey,
 		});
 		logEvent(scope, quote.id, answer, { name, chosenLineIds });
-		return updateRecord(scope, salesDocs, quote, { status: answer });
+		refreshOrder(scope, updateRecord(scope, salesDocs, quote, { status: answer }));
+		return getDoc(scope, quote.id);
 	});
 }
 

@@ -1,8 +1,16 @@
 import { salesDocs, settlements } from '@/db/tables/sales';
 import type { Day } from '@/domain/days';
 import type { Posting } from '@/domain/ledger/postings';
+import { type Cents, negate } from '@/domain/money';
 import { settlementPostings } from '@/domain/sales/postings';
-import { isMoney, openOn, receivedOn, type Settlement, sumOf } from '@/domain/sales/receivable';
+import {
+	isMoney,
+	openOn,
+	receivedOn,
+	type Settlement,
+	shareOfMoney,
+	sumOf,
+} from '@/domain/sales/receivable';
 import type { StoredStatus } from '@/domain/sales/status';
 import { freeMatchOf } from '@/server/bank/freeMatch';
 import { post, reverse } from '@/server/ledger/journal';
@@ -50,6 +58,17 @@ export function settle(
 	const settlement = insertRecord(scope, settlements, row, id);
 	post(scope, settlement.id, adapt(settlementPostings(invoice, settlement)));
 	return { settlement, invoice: refreshBalance(scope, invoice.docId) };
+}
+
+export function moveMoney(
+	scope: Scope,
+	from: Invoice,
+	to: Invoice,
+	amount: Cents,
+	entry: Pick<NewSettlement, 'date' | 'causeId'>,
+): void {
+	settle(scope, from, { ...entry, kind: 'offset', amounts: shareOfMoney(from, negate(amount)) });
+	settle(scope, to, { ...entry, kind: 'offset', amounts: shareOfMoney(to, amount) });
 }
 
 /** With no `day` the settlement was a mistake, and is reversed on its own dates. */

@@ -59,6 +59,26 @@ it('leaves a reissued invoice paid if the first was paid with Skonto', async () 
 	});
 });
 
+it('undoes a payment that has moved to a reissue, but none that was refunded', async () => {
+	const office = await openSales();
+	const paidInvoice = async () => {
+		const paid = await office.pay(await office.invoice(), '2027-03-01', '100.00');
+		return { ...paid, undo: `/docs/${paid.id}/payments/${paid.payments[0].id}` };
+	};
+	const first = await paidInvoice();
+	const second = await office.finalise(office.act(first, 'reissue'));
+	const third = await office.finalise(office.act(second, 'reissue'));
+	await office.delete(first.undo);
+	const docs = await Promise.all([first, second, third].map(office.reload));
+	expect(docs.map(({ openTotal }) => openTotal)).toEqual(['0.00', '0.00', '238.00']);
+	expect(office.balances()).toEqual({ debtor: 23800, revenue: -23800 });
+
+	const refunded = await paidInvoice();
+	await office.finalise(office.act(refunded, 'credit'));
+	await office.act(refunded, 'refunds', { date: '2027-03-02', amount: '100.00' });
+	expect((await office.refusal('DELETE', refunded.undo)).code).toBe('undoRefund');
+});
+
 it('credits no more than is left of the invoice', async () => {
 	const office = await openSales();
 	const invoice = await office.invoice();
