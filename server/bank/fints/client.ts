@@ -1,38 +1,12 @@
-import {
-	type CustomerMessage,
-	type Dialog,
-	FinTSClient,
-	type FinTSConfig,
-	HttpClient,
-	Message,
-} from 'lib-fints';
+import type { CustomerMessage, Dialog, FinTSClient, FinTSConfig, Message } from 'lib-fints';
 
 import { type Network, postToBank } from './network';
 
 /** A bank that pages for ever must not hold the server for ever. */
 const MAX_MESSAGES = 500;
 
-/** In place of the library's `fetch`, which has no guard or timeout and logs what it cannot decode. */
-class GuardedHttp extends HttpClient {
-	constructor(
-		url: string,
-		private network: Network,
-		private received: Message[],
-	) {
-		super(url);
-	}
-
-	override async sendMessage(message: CustomerMessage): Promise<Message> {
-		if (this.received.length >= MAX_MESSAGES) throw new RangeError('The dialog does not end');
-		const body = Buffer.from(message.encode(), 'latin1').toString('base64');
-		const answer = await postToBank(this.network, this.url, body);
-		const text = Buffer.from(answer, 'base64').toString('latin1');
-		this.received.push(Message.decode(text));
-		// The library follows further pages only for the segment that it is told to hold back.
-		const isPaged = Reflect.get(message, 'supportsPartedResponseSegments');
-		return Message.decode(text, isPaged ? Reflect.get(message, 'orderResponseSegId') : undefined);
-	}
-}
+/** Loaded on first use: it cannot be `require`d, which is how the source runs unbundled. */
+export const loadFints = () => import('lib-fints');
 
 export interface BankClient {
 	fints: FinTSClient;
@@ -40,8 +14,25 @@ export interface BankClient {
 	received: Message[];
 }
 
-export function createClient(config: FinTSConfig, network: Network): BankClient {
-	const fints = new FinTSClient(config);
+/** In place of the library's `fetch`, which has no guard or timeout and logs what it cannot decode. */
+async function exchange(
+	network: Network,
+	url: string,
+	message: CustomerMessage,
+	received: Message[],
+) {
+	if (received.length >= MAX_MESSAGES) throw new RangeError('The dialog does not end');
+	const { CustomerOrderMessage, Message: Decoder } = await loadFints();
+	const body = Buffer.from(message.encode(), 'latin1').toString('base64');
+	const text = Buffer.from(await postToBank(network, url, body), 'base64').toString('latin1');
+	received.push(Decoder.decode(text));
+	// The library follows further pages only for the segment that it is told to hold back.
+	const isPaged = message instanceof CustomerOrderMessage && message.supportsPartedResponseSegments;
+	return Decoder.decode(text, isPaged ? message.orderResponseSegId : undefined);
+}
+
+export async function createClient(config: FinTSConfig, network: Network): Promise<BankClient> {
+	const fints = new (await loadFints()).FinTSClient(config);
 	const received: Message[] = [];
 	let current: Dialog | undefined;
 	// The client offers no way to set its transport, so each dialog gets ours as it is stored.
@@ -49,8 +40,9 @@ export function createClient(config: FinTSConfig, network: Network): BankClient 
 	Object.defineProperty(fints, 'currentDialog', {
 		get: () => current,
 		set: (dialog: Dialog) => {
+			const { httpClient } = dialog;
+			httpClient.sendMessage = (message) => exchange(network, httpClient.url, message, received);
 			received.length = 0;
-			dialog.httpClient = new GuardedHttp(config.bankingUrl, network, received);
 			current = dialog;
 		},
 	});

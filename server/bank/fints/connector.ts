@@ -1,4 +1,4 @@
-import { type BankingInformation, FinTSConfig, type FinTSClient } from 'lib-fints';
+import type { BankingInformation, FinTSClient, FinTSConfig } from 'lib-fints';
 
 import type { ChoiceQuestion } from '@/domain/bank/schemas';
 import type { BankConnector, Conversation, FetchRequest } from '@/server/bank/connector';
@@ -6,7 +6,7 @@ import { accountName } from '@/server/bank/statements/values';
 
 import { approve } from './approval';
 import { fetchBookings } from './bookings';
-import { createClient } from './client';
+import { createClient, loadFints } from './client';
 import { bankFailure } from './failure';
 import { internet, type Network } from './network';
 
@@ -22,12 +22,13 @@ interface Memory {
 	tanMediaName?: string;
 }
 
-function configFor(productId: string, { access, pin }: FetchRequest): FinTSConfig {
+async function configFor(productId: string, { access, pin }: FetchRequest): Promise<FinTSConfig> {
+	const { FinTSConfig: Config } = await loadFints();
 	const { url, bankCode, userId, memory } = access;
 	if (!memory)
-		return FinTSConfig.forFirstTimeUse(productId, PRODUCT_VERSION, url, bankCode, userId, pin);
+		return Config.forFirstTimeUse(productId, PRODUCT_VERSION, url, bankCode, userId, pin);
 	const { information, tanMethodId, tanMediaName }: Memory = JSON.parse(memory);
-	const config = FinTSConfig.fromBankingInformation(
+	const config = Config.fromBankingInformation(
 		productId,
 		PRODUCT_VERSION,
 		information,
@@ -102,7 +103,7 @@ export const createFintsConnector = (
 	network: Network = internet,
 ): BankConnector => ({
 	async *fetch(request) {
-		const client = createClient(configFor(productId, request), network);
+		const client = await createClient(await configFor(productId, request), network);
 		const { fints } = client;
 		if (!request.access.memory) yield* signIn(fints);
 		const { value, iban } = yield* chooseAccount(fints, request.providerAccountId);
