@@ -21,7 +21,7 @@ const GROUPS = ['sales', 'costs', 'neutral'] as const;
 
 export function AccountList({ adviser }: AccountListProps) {
 	const { t } = useTranslation('datev');
-	const [year, setYear] = useState(adviser.currentYear);
+	const [year, setYear] = useState(adviser.openYear);
 	const [group, setGroup] = useState<Account['group']>('sales');
 	const [edited, setEdited] = useState<Account>();
 	const query = useLedgerAccounts(year);

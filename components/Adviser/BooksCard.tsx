@@ -28,7 +28,7 @@ export function BooksCard({ control, adviser }: BooksCardProps) {
 		(fixed.chart !== chart || fixed.accountLength !== accountLength || fixed.mode !== mode);
 	const months = MONTHS.map((value) => ({
 		value,
-		label: format.day(fiscalYearStart(adviser.currentYear, value), { month: 'long' }),
+		label: format.day(fiscalYearStart(adviser.openYear, value), { month: 'long' }),
 	}));
 	const modes = EXPORT_MODES.map((value) => ({ value, label: t(`modes.${value}`) }));
 	return (

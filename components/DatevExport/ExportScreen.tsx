@@ -15,7 +15,7 @@ import { useToday } from '@/hooks/useToday';
 import { unwrap } from '@/utils/api/client';
 import { type Adviser, exportsApi } from '@/utils/api/datev';
 import { downloadFile, filePath } from '@/utils/api/files';
-import { notifyError } from '@/utils/notices';
+import { notify, notifyError } from '@/utils/notices';
 
 import { CheckCard } from './CheckCard';
 import { ExportLog } from './ExportLog';
@@ -42,8 +42,10 @@ export function ExportScreen({ adviser }: ExportScreenProps) {
 	const range: Range = { ...(isOnlyMonth && { from: month }), to: endOfMonth(month) };
 	const query = useExportCheck(range);
 	const create = useAction(() => unwrap(exportsApi.datev.$post({ json: range })), {
-		success: t('export.created'),
-		onSuccess: ({ fileKey }) => fileKey && void downloadFile(filePath(fileKey)).catch(notifyError),
+		onSuccess: ({ fileKey }) => {
+			notify(t(fileKey ? 'export.created' : 'export.nothing'));
+			if (fileKey) downloadFile(filePath(fileKey)).catch(notifyError);
+		},
 	});
 	const { log, ...run } = useExportLog(create.isBusy);
 	const handleCreate = () => {

@@ -1,21 +1,18 @@
 import { type Day, earlier, later, startOfMonth } from '@/domain/days';
 
 import { BATCH_COLUMNS } from './batchColumns';
-import { dayAndMonth, dayFirst, lineWriter, unsignedAmount } from './csv';
+import { dayAndMonth, dayFirst, openLines, unsignedAmount } from './csv';
 import { fiscalYearEnd } from './fiscalYears';
 import { fileHead, type FileOwner, type Format } from './header';
 import type { Row } from './rows';
-import { plainText, toWindows1252 } from './text';
+import { plainText } from './text';
 
 export const ROWS_PER_FILE = 99_999;
 
-/** Lines are encoded in small lots, so that their strings die young. */
-const LINES_PER_CHUNK = 200;
-
 const BATCH: Format = { category: 21, name: 'Buchungsstapel', version: 13, columns: BATCH_COLUMNS };
 
-const rowWriter = ({ locked, withTaxPeriods, withDocuments }: FileOwner) =>
-	lineWriter<Row>(BATCH_COLUMNS, {
+const openRows = ({ locked, withTaxPeriods, withDocuments }: FileOwner) =>
+	openLines<Row>(BATCH_COLUMNS, {
 		1: (row) => unsignedAmount(row.amount),
 		2: (row) => (row.amount > 0 ? 'S' : 'H'),
 		7: (row) => Number(row.account.number),
@@ -37,30 +34,22 @@ const rowWriter = ({ locked, withTaxPeriods, withDocuments }: FileOwner) =>
 
 /** One Buchungsstapel. Its header names the period of its rows, so it is written last. */
 export function openBatch(owner: FileOwner) {
-	const writeRow = rowWriter(owner);
-	const chunks: Uint8Array[] = [];
-	let lines: string[] = [];
+	const lines = openRows(owner);
 	let period: { from: Day; to: Day } | undefined;
 	let rowCount = 0;
-	const flush = () => {
-		chunks.push(toWindows1252(lines.join('')));
-		lines = [];
-	};
 	return {
 		isFull: () => rowCount === ROWS_PER_FILE,
 		add(row: Row) {
 			const day = row.entry.bookingDate;
 			period = { from: earlier(period?.from ?? day, day), to: later(period?.to ?? day, day) };
 			rowCount += 1;
-			if (lines.push(writeRow(row)) === LINES_PER_CHUNK) flush();
+			lines.add(row);
 		},
 		/** A row that is due by its tax date may lie after `until`; the period then grows to hold it. */
-		close(until: Day): Uint8Array[] {
-			flush();
+		close(until: Day): Uint8Array {
 			const from = startOfMonth(period?.from ?? until);
 			const end = earlier(until, fiscalYearEnd(owner.year, owner.fiscalYearStart));
-			const head = fileHead(BATCH, owner, { from, to: later(period?.to ?? end, end) });
-			return [toWindows1252(head), ...chunks.splice(0)];
+			return lines.close(fileHead(BATCH, owner, { from, to: later(period?.to ?? end, end) }));
 		},
 	};
 }

@@ -2,11 +2,11 @@ import type { Address } from '@/domain/fields';
 import { EU_COUNTRIES } from '@/domain/identifiers';
 
 import { accountOf, overrideOf, type YearChart } from './accounts';
-import { lineWriter, plain, text } from './csv';
+import { type Fields, openLines, plain, text } from './csv';
 import { fileHead, type FileOwner, type Format } from './header';
 import { PARTNER_COLUMNS } from './partnerColumns';
 import { SLOTS } from './standardAccounts';
-import { plainText, toWindows1252 } from './text';
+import { plainText } from './text';
 
 export interface PartnerRecord {
 	number: number;
@@ -15,6 +15,12 @@ export interface PartnerRecord {
 	address?: Partial<Address> | null;
 	email?: string | null;
 	vatId?: string | null;
+}
+
+function fileOf<Item>(format: Format, owner: FileOwner, fields: Fields<Item>, items: Item[]) {
+	const lines = openLines(format.columns, fields);
+	items.forEach(lines.add);
+	return lines.close(fileHead(format, owner));
 }
 
 const PARTNERS: Format = {
@@ -32,7 +38,7 @@ export const euVatId = (vatId?: string | null): string | undefined =>
 	vatId && VAT_PREFIXES.includes(vatId.slice(0, 2)) ? vatId.replace(/^GR/, 'EL') : undefined;
 
 // A private customer's name is one text here, so it goes as "no details" rather than split by guess.
-const partnerLine = lineWriter<PartnerRecord>(PARTNER_COLUMNS, {
+const PARTNER_FIELDS: Fields<PartnerRecord> = {
 	1: ({ number }) => number,
 	2: ({ isFirm, name }) => (isFirm ? plainText(name, 50) : ''),
 	6: ({ isFirm, name }) => (isFirm ? '' : plainText(name, 50)),
@@ -47,10 +53,10 @@ const partnerLine = lineWriter<PartnerRecord>(PARTNER_COLUMNS, {
 	20: ({ address }) => address?.country,
 	// A cut address would reach someone else, so a long one is left out.
 	33: ({ email }) => (email && email.length <= 60 ? plainText(email, 60) : ''),
-});
+};
 
 export const partnersFile = (owner: FileOwner, partners: PartnerRecord[]): Uint8Array =>
-	toWindows1252(fileHead(PARTNERS, owner) + partners.map(partnerLine).join(''));
+	fileOf(PARTNERS, owner, PARTNER_FIELDS, partners);
 
 const LABELS: Format = {
 	category: 20,
@@ -59,12 +65,12 @@ const LABELS: Format = {
 	columns: [...plain('Konto'), ...text('Kontobeschriftung', 'SprachId', 'Kontenbeschriftung lang')],
 };
 
-const labelLine = lineWriter<[number: string, name: string]>(LABELS.columns, {
+const LABEL_FIELDS: Fields<[number: string, name: string]> = {
 	1: ([number]) => Number(number),
 	2: ([, name]) => plainText(name, 40),
 	3: () => 'de-DE',
 	4: ([, name]) => plainText(name, 300),
-});
+};
 
 /** Only accounts that the business named itself: an import overwrites the adviser's labels. */
 export function labelsFile(owner: FileOwner & YearChart): Uint8Array | null {
@@ -72,5 +78,5 @@ export function labelsFile(owner: FileOwner & YearChart): Uint8Array | null {
 		.map((slot) => accountOf(owner, slot))
 		.map(({ number, name }) => [number, name] as const);
 	if (named.length === 0) return null;
-	return toWindows1252(fileHead(LABELS, owner) + [...new Map(named)].map(labelLine).join(''));
+	return fileOf(LABELS, owner, LABEL_FIELDS, [...new Map(named)]);
 }

@@ -1,14 +1,18 @@
 import anyAscii from 'any-ascii';
 import iconv from 'iconv-lite';
 
+const BEYOND_LATIN_1 = /[^ -~\xa1-\xff]/;
 const OUTSIDE_CODE_PAGE = /[^ -~\xa1-\xff€‚ƒ„…†‡ˆ‰Š‹ŒŽ‘’“”•–—˜™š›œžŸ]/gu;
 
 const transliterate = (character: string) =>
 	/[\s\p{Cc}]/u.test(character) ? ' ' : anyAscii(character);
 
+const inCodePage = (text: string) =>
+	text.normalize('NFC').replace(OUTSIDE_CODE_PAGE, transliterate);
+
 /** Text that Windows-1252 can hold, on one line, and that a spreadsheet will not run as a formula. */
 export function plainText(text: string, maxLength: number): string {
-	const line = text.normalize('NFC').replace(OUTSIDE_CODE_PAGE, transliterate).trim();
+	const line = (BEYOND_LATIN_1.test(text) ? inCodePage(text) : text).trim();
 	return (/^[=+\-@]/.test(line) ? `'${line}` : line).slice(0, maxLength);
 }
 

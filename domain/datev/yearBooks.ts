@@ -33,6 +33,9 @@ export function fixedYears({ exports }: Pick<Arrangement, 'exports'>) {
 		.sort((a, b) => a.year - b.year);
 }
 
+export const modesOf = (arrangement: Arrangement) =>
+	new Set([arrangement.settings, ...fixedYears(arrangement)].map(({ mode }) => mode));
+
 /** A changed setting applies to the years that no export has touched yet. */
 export function chartOfYear(arrangement: Arrangement, year: number): YearChart {
 	const { settings, overrides } = arrangement;

@@ -6,6 +6,7 @@ import { fiscalYearOf } from '@/domain/datev/fiscalYears';
 import { fitsLength } from '@/domain/datev/personNumbers';
 import { ADVISER_DEFAULTS, type AdviserInput, type AdviserSettings } from '@/domain/datev/schemas';
 import { allowsPaymentsOnly, type Arrangement, fixedYears } from '@/domain/datev/yearBooks';
+import { earlier } from '@/domain/days';
 import { type Finding, findingIf } from '@/domain/findings';
 import { getBusiness } from '@/server/business/business';
 import { refuse, refuseIfAny } from '@/server/http/refusal';
@@ -13,6 +14,7 @@ import { logEvent } from '@/server/records/events';
 import { checkVersion, findRecord, insertRecord, updateRecord } from '@/server/records/records';
 import { type Scope, visible } from '@/server/records/scope';
 
+import { firstPending, select } from './pending';
 import { refuseWhileRunning } from './running';
 
 export const findAdviser = (scope: Scope) => findRecord(scope, advisers, scope.businessId);
@@ -47,11 +49,13 @@ export function adviserView(scope: Scope) {
 		chart: '03',
 	};
 	const settings = stored?.settings ?? empty;
+	const oldest = firstPending(scope, select(scope, { to: scope.today }))?.day ?? scope.today;
 	return {
 		...settings,
 		version: stored?.version ?? 0,
 		isSetUp: Boolean(stored),
-		currentYear: fiscalYearOf(scope.today, settings.fiscalYearStart),
+		/** The fiscal year with which the next export begins. */
+		openYear: fiscalYearOf(earlier(oldest, scope.today), settings.fiscalYearStart),
 		fixedYears: fixedYears({ exports: standingExports(scope) }),
 	};
 }

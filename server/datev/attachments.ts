@@ -36,6 +36,7 @@ const EXTENSIONS: Record<string, string> = {
 	'application/pdf': 'pdf',
 	'image/jpeg': 'jpg',
 	'image/png': 'png',
+	'image/webp': 'webp',
 };
 
 function filesOf(scope: Scope, guids: string[]) {

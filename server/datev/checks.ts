@@ -1,10 +1,18 @@
-import { count, eq, isNull, lte, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, between, count, eq, isNull, lte, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import { bankTxs } from '@/db/tables/bank';
+import { partnerAccounts } from '@/db/tables/datev';
 import { documents } from '@/db/tables/documents';
 import { postings } from '@/db/tables/ledger';
-import { fiscalYearOf } from '@/domain/datev/fiscalYears';
-import { allowsPaymentsOnly, chartOfYear } from '@/domain/datev/yearBooks';
+import { fiscalYearEnd, fiscalYearOf, fiscalYearStart } from '@/domain/datev/fiscalYears';
+import { fitsLength } from '@/domain/datev/personNumbers';
+import {
+	allowsPaymentsOnly,
+	type Arrangement,
+	chartOfYear,
+	fixedYears,
+	modesOf,
+} from '@/domain/datev/yearBooks';
 import { type Finding, findingIf } from '@/domain/findings';
 import { getBusiness } from '@/server/business/business';
 import { isAwaiting } from '@/server/documents/documents';
@@ -13,20 +21,51 @@ import { type BusinessTable, type Scope, visible } from '@/server/records/scope'
 import { arrangementOf } from './adviser';
 import { isDue, isPending, liesBefore, type Selection } from './pending';
 
-/** What forbids an export: a year of payments alone in which VAT arises with the invoice. */
-export function obstacles(scope: Scope, selection: Selection): Finding[] {
-	const arrangement = arrangementOf(scope);
+/** Only a year that was fixed with shorter accounts can be too short for a number chosen since. */
+function hasTooLongNumber(scope: Scope, selection: Selection, arrangement: Arrangement): boolean {
+	const { accountLength, fiscalYearStart: startMonth } = arrangement.settings;
+	const shorter = fixedYears(arrangement).filter((fixed) => fixed.accountLength < accountLength);
+	return shorter.some(({ year, accountLength: length }) => {
+		const [first, last] = [fiscalYearStart(year, startMonth), fiscalYearEnd(year, startMonth)];
+		const isInYear = and(isDue(scope, selection), between(postings.bookingDate, first, last));
+		return scope.db
+			.selectDistinct({ number: partnerAccounts.number })
+			.from(postings)
+			.innerJoin(
+				partnerAccounts,
+				visible(scope, partnerAccounts, eq(partnerAccounts.partnerId, postings.partnerId)),
+			)
+			.where(isInYear)
+			.all()
+			.some(({ number }) => !fitsLength(number, length));
+	});
+}
+
+/** Rows of payments alone are wrong for a day on which VAT arises with the invoice. */
+function hasWrongMode(scope: Scope, selection: Selection, arrangement: Arrangement): boolean {
+	if (!modesOf(arrangement).has('paymentsOnly')) return false;
 	const { regimes } = getBusiness(scope);
-	const startMonth = arrangement.settings.fiscalYearStart;
-	const isPaymentsOnly = (day: string) =>
-		chartOfYear(arrangement, fiscalYearOf(day, startMonth)).mode === 'paymentsOnly';
-	const days = scope.db
+	const modeOn = (day: string) =>
+		chartOfYear(arrangement, fiscalYearOf(day, arrangement.settings.fiscalYearStart)).mode;
+	return scope.db
 		.selectDistinct({ day: postings.bookingDate })
 		.from(postings)
 		.where(isDue(scope, selection))
-		.all();
-	const isWrong = days.some(({ day }) => !allowsPaymentsOnly(regimes, day) && isPaymentsOnly(day));
-	return findingIf(isWrong, 'mode', 'needsCashAccounting');
+		.all()
+		.some(({ day }) => !allowsPaymentsOnly(regimes, day) && modeOn(day) === 'paymentsOnly');
+}
+
+/** What forbids an export. */
+export function obstacles(scope: Scope, selection: Selection): Finding[] {
+	const arrangement = arrangementOf(scope);
+	return [
+		...findingIf(hasWrongMode(scope, selection, arrangement), 'mode', 'needsCashAccounting'),
+		...findingIf(
+			hasTooLongNumber(scope, selection, arrangement),
+			'account',
+			'numberTooLongForYear',
+		),
+	];
 }
 
 const countOf = (scope: Scope, table: BusinessTable, ...where: (SQL | undefined)[]) =>

@@ -34,7 +34,7 @@ export function shiftedVat(scope: Scope, selection: Selection, withTaxPeriods: b
 			sum(vat) as vat
 		${taxedEffects(scope, selection)} and ${effects.taxCase} <> 'smallBusiness'
 			and substr(${effects.taxDate}, 1, ${length}) <> substr(booking_date, 1, ${length})
-		group by 1, 2, 3, 4 order by 3, 1`);
+		group by 1, 2, 3, 4 having sum(net) <> 0 order by 3, 1`);
 }
 
 /** What stays open once the adviser has read this export and all before it. */

@@ -37,7 +37,7 @@ function batchFiles(year: number, batches: Batch[], until: string): NamedFiles {
 	return Object.fromEntries(
 		batches.map((batch, index) => [
 			`EXTF_Buchungsstapel_${year}${suffix(index)}.csv`,
-			Buffer.concat(batch.close(until)),
+			batch.close(until),
 		]),
 	);
 }

@@ -3,7 +3,7 @@ import { min } from 'drizzle-orm';
 import { postings } from '@/db/tables/ledger';
 import { createBookkeeper } from '@/domain/datev/bookkeeper';
 import { itemKey } from '@/domain/datev/rows';
-import { type Arrangement, fixedYears } from '@/domain/datev/yearBooks';
+import { modesOf } from '@/domain/datev/yearBooks';
 import type { Day } from '@/domain/days';
 import { type Scope, visible } from '@/server/records/scope';
 
@@ -22,9 +22,6 @@ function itemStarts(scope: Scope): Map<string, Day> {
 		.all();
 	return new Map(items.map((item) => [itemKey(item), item.start ?? '']));
 }
-
-const modesOf = (arrangement: Arrangement) =>
-	new Set([arrangement.settings, ...fixedYears(arrangement)].map(({ mode }) => mode));
 
 /** The one way from the journal to DATEV rows: the preview and the export both take it. */
 export function dueRows(scope: Scope, selection: Selection) {

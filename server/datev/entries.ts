@@ -8,7 +8,7 @@ import type { Scope } from '@/server/records/scope';
 import { documentsWithoutFile } from './attachments';
 import { isDue, type Selection } from './pending';
 
-const PAGE_SIZE = 1000;
+const IDS_PER_PAGE = 1000;
 
 /** One JSON text a page: making each cell a JavaScript value would take twice as long. */
 const pageQuery = (scope: Scope, selection: Selection) => sql`
@@ -16,9 +16,9 @@ const pageQuery = (scope: Scope, selection: Selection) => sql`
 		id, kind, booking_date, tax_date, amount, account, contra, tax_case, partner_id, reference,
 		text, sales_doc_id, document_id, due_date, service_date, vat_id,
 		iif(reversal_of, (select export_id from ${exportedPostings} where posting_id = reversal_of), null),
-		iif(reversal_of, (select booking_date from ${postings} where id = page.reversal_of), null)
+		iif(reversal_of, (select booking_date from ${postings} original where original.id = postings.reversal_of), null)
 	)) as json
-	from (select * from ${postings} where ${isDue(scope, selection)} order by id limit ${PAGE_SIZE}) page`;
+	from ${postings} where ${isDue(scope, selection)}`;
 
 // prettier-ignore
 type Cells = [
@@ -54,13 +54,12 @@ function addCashEffects(scope: Scope, entries: Entry[]): void {
 /** The due postings in the journal's order, a page at a time. */
 export function* entryPages(scope: Scope, selection: Selection, withEffects: boolean) {
 	const withoutFile = new Set(documentsWithoutFile(scope));
-	for (let { firstId } = selection; ;) {
-		const { json } = scope.db.get<{ json: string }>(pageQuery(scope, { ...selection, firstId }));
-		const entries = (JSON.parse(json) as Cells[]).map((cells) => toEntry(cells, withoutFile));
-		const last = entries.at(-1);
-		if (!last) return;
+	for (let { firstId } = selection; firstId <= selection.lastId; firstId += IDS_PER_PAGE) {
+		const lastId = Math.min(firstId + IDS_PER_PAGE - 1, selection.lastId);
+		const query = pageQuery(scope, { ...selection, firstId, lastId });
+		const page: Cells[] = JSON.parse(scope.db.get<{ json: string }>(query).json);
+		const entries = page.map((cells) => toEntry(cells, withoutFile));
 		if (withEffects) addCashEffects(scope, entries);
 		yield entries;
-		firstId = last.id + 1;
 	}
 }

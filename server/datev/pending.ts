@@ -42,13 +42,18 @@ export const isDue = (scope: Scope, selection: Selection): SQL => sql`
 	and min(${postings.bookingDate}, ${postings.taxDate}) <= ${selection.to}
 	and not ${liesBefore(selection.from ?? '')}`;
 
+export const firstPending = (scope: Scope, selection: Selection) =>
+	scope.db
+		.select({ id: postings.id, day: postings.bookingDate })
+		.from(postings)
+		.where(isPending(scope, selection))
+		.orderBy(postings.id)
+		.get();
+
 /** Marks what is due as handed over, and gives the id from which the next export has to look. */
 export function markExported(scope: Scope, selection: Selection, exportId: string): number {
 	scope.db.run(sql`
 		insert into ${exportedPostings} (posting_id, export_id)
 		select id, ${exportId} from ${postings} where ${isDue(scope, selection)}`);
-	const next = scope.db.get<{ id: number } | undefined>(
-		sql`select id from ${postings} where ${isPending(scope, selection)} order by id limit 1`,
-	);
-	return next?.id ?? selection.lastId + 1;
+	return firstPending(scope, selection)?.id ?? selection.lastId + 1;
 }

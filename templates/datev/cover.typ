@@ -7,9 +7,12 @@
 #v(3mm)
 #note[#enum(..d.steps.map(step => [#step]))]
 
+#show table: set text(size: 8.5pt)
+#set table.cell(inset: (x: 2mm, y: 1.5mm))
+
 #for part in d.parts [
   = #part.title
-  #if part.intro != none { block(text(fill: muted, part.intro)) }
+  #if part.intro != none { block(sticky: true, text(fill: muted, part.intro)) }
   #listing(
     columns: range(part.head.len()).map(index => if index == 1 { 1fr } else { auto }),
     align: (x, _) => if x < part.textColumns { left } else { right },

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 
 import { openBooks } from '@/__tests__/support/datev';
+import { ADVISER } from '@/__tests__/support/datevFiles';
 import { ACTION_NAMES, playYear, randomYear } from '@/__tests__/support/randomYear';
 import { sharedPath } from '@/__tests__/support/shared';
 import { addMonths, monthOf } from '@/domain/days';
@@ -135,5 +136,27 @@ it.each(SETUPS)('a random year agrees with the checker: %j', async (adviser) => 
 		endOnFailure: true,
 	});
 });
+
+it.each([{ vatMethod: 'cash' }, { smallBusiness: true }])(
+	'a random year moves the same money however it is exported: %j',
+	async (business) => {
+		const books = await openBooks({ business });
+		const [steps] = fc.sample(randomYear(), { seed: SEED, numRuns: 1 });
+		await playYear(books, steps, { firstDay: '2027-01-01' });
+		async function balances(settings) {
+			await books.put('/adviser', { ...ADVISER, ...settings });
+			const built = await books.exportTo(FAR);
+			await books.post(`/exports/${built.id}/withdraw`);
+			return judge(built).asWritten;
+		}
+		const full = await balances({});
+		const paymentsOnly = await balances({ mode: 'paymentsOnly' });
+		const withoutBank = await balances({ mode: 'openItems', withPayments: false });
+		const money = (book) => [1200, 1000, 1890, 1543].map((account) => book[account]);
+		expect(money(paymentsOnly)).toEqual(money(full));
+		expect(Object.keys(paymentsOnly).filter((account) => account.length > 4)).toEqual([]);
+		expect(money(withoutBank)).toEqual([undefined, ...money(full).slice(1)]);
+	},
+);
 
 afterAll(() => expect(ACTION_NAMES.filter((action) => !seen.has(action))).toEqual([]));

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
 
-import { lineWriter, plain, text } from '@/domain/datev/csv';
+import { openLines, plain, text } from '@/domain/datev/csv';
 import { plainText, toWindows1252, voucherNumber } from '@/domain/datev/text';
 
 const anyText = fc.string({ unit: 'binary', maxLength: 80 });
@@ -49,9 +49,12 @@ it("cleans a supplier's number to what Belegfeld 1 takes", () => {
 });
 
 it('quotes text, also when empty, and nothing else', () => {
-	const write = lineWriter([...plain('a'), ...text('b', 'c'), ...plain('d')], {
+	const lines = openLines([...plain('a'), ...text('b', 'c'), ...plain('d')], {
 		1: () => 0,
 		3: (name: string) => name,
 	});
-	expect(write('x "y"; z')).toBe('0;"";"x ""y""; z";\r\n');
+	lines.add('x "ü"; 5 €');
+	expect(Buffer.from(lines.close('head ')).toString('latin1')).toBe(
+		'head 0;"";"x ""ü""; 5 \x80";\r\n',
+	);
 });

@@ -142,4 +142,17 @@ describe('creditor and debtor numbers', () => {
 		await books.post(`/exports/${id}/withdraw`);
 		expect((await choose(b, '70009')).status).toBe(200);
 	});
+
+	it('grow with the accounts, but must fit a year that was exported with shorter ones', async () => {
+		const { books, list, choose, numbers } = await withSuppliers('A');
+		await books.exportTo('2027-03-31');
+		await books.put('/adviser', { ...ADVISER, accountLength: 5 });
+		await books.expense('2027-04-01', 'goods', '119.00', { supplier: 'B' });
+		expect(await numbers()).toEqual(['700001', '700002']);
+		await choose((await list())[1], '712345');
+		const refusal = await books.refusal('POST', '/exports/datev', { to: '2027-04-30' });
+		expect(refusal.code).toBe('numberTooLongForYear');
+		await choose((await list())[1], '702345');
+		expect((await books.exportTo('2027-04-30')).short).toEqual(['119,00 H 72345 3400']);
+	});
 });
