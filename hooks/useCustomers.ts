@@ -1,4 +1,4 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { orFromStock, stockOf } from '@/hooks/useOfflineStock';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -13,11 +13,17 @@ export function useCustomers(q: string, isArchived = false) {
 	return isArchived ? list : orFromStock(list, 'customers', q);
 }
 
+export const customerQuery = (id: string) =>
+	queryOptions({
+		queryKey: ['customers', id],
+		queryFn: () => unwrap(customersApi[':id'].$get({ param: { id } })),
+	});
+
 /** Offline, a customer who was never opened comes without the balance. */
 export function useCustomer(id: string | null | undefined) {
 	const { data, error, isPending, refetch } = useQuery({
-		queryKey: ['customers', id],
-		queryFn: id ? () => unwrap(customersApi[':id'].$get({ param: { id } })) : skipToken,
+		...customerQuery(id ?? ''),
+		enabled: !!id,
 	});
 	const kept =
 		error instanceof NetworkError

@@ -1,15 +1,15 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { unwrap } from '@/utils/api/client';
 import { docsApi } from '@/utils/api/sales';
 
-export const salesDocKey = (id: string | null | undefined) => ['docs', id];
-
-export const useSalesDoc = (id: string | null | undefined) =>
-	useQuery({
-		queryKey: salesDocKey(id),
-		queryFn: id ? () => unwrap(docsApi[':id'].$get({ param: { id } })) : skipToken,
+export const salesDocQuery = (id: string) =>
+	queryOptions({
+		queryKey: ['docs', id],
+		queryFn: () => unwrap(docsApi[':id'].$get({ param: { id } })),
 	});
+
+export const useSalesDoc = (id: string) => useQuery(salesDocQuery(id));
 
 /** The chain of documents that this one belongs to. */
 export const useJob = (id: string) =>

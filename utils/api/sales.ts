@@ -4,7 +4,7 @@ import type { contractRoutes } from '@/server/contracts/routes';
 import type { docRoutes, receivableRoutes } from '@/server/sales/routes';
 import type { textRoutes } from '@/server/texts/routes';
 
-import { transport } from './client';
+import { type Answer, transport } from './client';
 
 export type { ContractView as Contract } from '@/server/contracts/contracts';
 export type { JobView as Job } from '@/server/sales/jobView';
@@ -14,3 +14,5 @@ export const docsApi = hc<typeof docRoutes>('/docs', transport);
 export const receivablesApi = hc<typeof receivableRoutes>('/receivables', transport);
 export const contractsApi = hc<typeof contractRoutes>('/contracts', transport);
 export const textsApi = hc<typeof textRoutes>('/texts', transport);
+
+export type SavedText = Answer<typeof textsApi.index.$get, 200>['items'][number];

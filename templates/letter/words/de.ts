@@ -1,15 +1,4 @@
-import type { SaleCase } from '@/domain/sales/taxCases';
-
-const taxNotes: Partial<Record<SaleCase, string>> = {
-	photovoltaic: 'Nullsteuersatz für Photovoltaikanlagen (§ 12 Abs. 3 UStG)',
-	exempt: 'Steuerfreie Leistung (§ 4 UStG)',
-	smallBusiness: 'Steuerbefreiung für Kleinunternehmer (§ 19 UStG)',
-	reverseCharge: 'Steuerschuldnerschaft des Leistungsempfängers (§ 13b UStG)',
-	euService: 'Steuerschuldnerschaft des Leistungsempfängers (Reverse Charge, § 3a Abs. 2 UStG)',
-	euGoods: 'Steuerfreie innergemeinschaftliche Lieferung (§ 4 Nr. 1b, § 6a UStG)',
-	export: 'Steuerfreie Ausfuhrlieferung (§ 4 Nr. 1a, § 6 UStG)',
-	nonEuService: 'Nicht im Inland steuerbare Leistung (§ 3a UStG)',
-};
+import { TAX_NOTES } from '@/domain/sales/taxNotes';
 
 export const de = {
 	titles: {
@@ -78,7 +67,7 @@ export const de = {
 		credit: 'Betrag zu Ihren Gunsten',
 		refund: 'Ihr Guthaben',
 	},
-	taxNotes,
+	taxNotes: TAX_NOTES.de,
 	notCounted: 'Beträge in Klammern (Optionen und Alternativen) sind in der Summe nicht enthalten.',
 	binding: (day: string) => `An dieses Angebot halten wir uns bis zum ${day} gebunden.`,
 	estimate:

@@ -1,3 +1,5 @@
+import { TAX_NOTES } from '@/domain/sales/taxNotes';
+
 import type { Words } from './de';
 
 export const en: Words = {
@@ -68,17 +70,7 @@ export const en: Words = {
 		refund: 'Refund due to you',
 	},
 	// The German follows where § 14a and § 19 UStG ask for its words.
-	taxNotes: {
-		photovoltaic: 'Zero rate for photovoltaic systems (§ 12 (3) UStG)',
-		exempt: 'Supply exempt from VAT (§ 4 UStG)',
-		smallBusiness:
-			'VAT exemption for small businesses (Steuerbefreiung für Kleinunternehmer, § 19 UStG)',
-		reverseCharge: 'Reverse charge (Steuerschuldnerschaft des Leistungsempfängers, § 13b UStG)',
-		euService: 'Reverse charge (Steuerschuldnerschaft des Leistungsempfängers, § 3a (2) UStG)',
-		euGoods: 'VAT-exempt intra-Community supply (§ 4 no. 1b, § 6a UStG)',
-		export: 'VAT-exempt export (§ 4 no. 1a, § 6 UStG)',
-		nonEuService: 'Service not taxable in Germany (§ 3a UStG)',
-	},
+	taxNotes: TAX_NOTES.en,
 	notCounted: 'Amounts in brackets (options and alternatives) are not part of the total.',
 	binding: (day) => `This quote binds us until ${day}.`,
 	estimate:

@@ -1,0 +1,5 @@
+import { TextsScreen } from '@/components/Texts/TextsScreen';
+
+export default function TextsRoute() {
+	return <TextsScreen />;
+}
