@@ -31,7 +31,8 @@ export default defineConfig({
 	webServer: {
 		command: 'node __tests__/browser/support/serve.mjs',
 		url: `http://127.0.0.1:${PORT}/api/health`,
-		env: { PORT },
+		// Quotes get their link only on a server with a public address.
+		env: { PORT, PUBLIC_URL: `http://127.0.0.1:${PORT}`, SIGNUP: 'open' },
 		gracefulShutdown: { signal: 'SIGTERM', timeout: 5000 },
 	},
 });

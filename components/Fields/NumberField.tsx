@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform, type TextInputProps } from 'react-native';
 
 import { type DecimalMark, isAmbiguousNumber, parseTypedNumber } from '@/domain/typedNumbers';
 import { type BoundProps, useField } from '@/hooks/useField';
@@ -13,6 +14,12 @@ interface NumberFieldProps<Values extends FieldValues, Output> extends BoundProp
 	isInteger?: boolean;
 	placeholder?: string;
 }
+
+/** React Native Web selects in a timer, which would swallow a fast typist's first digits. */
+const SELECTS_ON_FOCUS: TextInputProps =
+	Platform.OS === 'web'
+		? { onFocus: ({ target }) => target instanceof HTMLInputElement && target.select() }
+		: { selectTextOnFocus: true };
 
 /** Unreadable text is stored as typed, so that the schema names the fault. */
 function valueOf(text: string, mark: DecimalMark, isInteger?: boolean) {
@@ -48,7 +55,7 @@ export function NumberField<Values extends FieldValues, Output>({
 			hint={isRegrouped ? t('readAs', { number: spelled }) : frame.hint}
 			placeholder={placeholder}
 			keyboardType={isInteger ? 'number-pad' : 'decimal-pad'}
-			selectTextOnFocus
+			{...SELECTS_ON_FOCUS}
 			value={isTyped ? typed : spelled}
 			onChangeText={handleChange}
 			onBlur={onBlur}

@@ -1,5 +1,3 @@
-import { spawn } from 'node:child_process';
-
 import AxeBuilder from '@axe-core/playwright';
 import sharp from 'sharp';
 
@@ -7,24 +5,11 @@ import { expect, signUp, takeShots, test } from '@/__tests__/browser/support';
 import { PAINTERS_QUOTE } from '@/__tests__/support/letters';
 import { BUSINESS, CUSTOMER } from '@/__tests__/support/samples';
 
-// Quotes get their link only on a server with a public address.
-const PORT = String(Number(process.env.TEST_PORT ?? 4100) + 7);
-const ORIGIN = `http://127.0.0.1:${PORT}`;
 const LOGO =
 	'<svg xmlns="http://www.w3.org/2000/svg" width="160" height="120"><circle cx="80" cy="60" r="50" fill="#e07a1f"/></svg>';
 
-let server;
-
-test.beforeAll(async () => {
-	const env = { ...process.env, PORT, PUBLIC_URL: ORIGIN, SIGNUP: 'open' };
-	server = spawn(process.execPath, ['__tests__/browser/support/serve.mjs'], { env });
-	await expect(() => fetch(`${ORIGIN}/api/health`)).toPass();
-});
-
-test.afterAll(() => void server.kill());
-
 async function sendQuote(request) {
-	const owner = await signUp(request, {}, ORIGIN);
+	const owner = await signUp(request);
 	await owner.put('/business', BUSINESS);
 	const logoKey = await owner.upload(
 		'logo.png',

@@ -1,10 +1,15 @@
-import { expect, takeShots, test, visibleText } from '@/__tests__/browser/support';
+import {
+	button,
+	expect,
+	pressAndConfirm,
+	takeShots,
+	test,
+	visibleText,
+} from '@/__tests__/browser/support';
 import { CUSTOMER, line } from '@/__tests__/support/samples';
 import { addDays, berlinDay } from '@/domain/days';
 
 const today = berlinDay(new Date());
-const button = (page, name) =>
-	page.getByRole('button', { name, exact: true }).filter({ visible: true }).last();
 
 async function addDoc(owner, type, fields = {}, ...actions) {
 	const customerId = (await owner.post('/customers', CUSTOMER)).id;
@@ -39,8 +44,7 @@ test('acceptance 5: an accepted quote converts, and is a finalised invoice in th
 		sourceId: quote.id,
 		lines: [line('2', '100.00')],
 	});
-	await button(page, 'Finalise').click();
-	await page.getByRole('dialog').getByRole('button', { name: 'Finalise' }).click();
+	await pressAndConfirm(page, 'Finalise');
 	await expect(page.getByRole('heading', { name: /^Invoice RE\d{4}-1$/ })).toBeVisible();
 	const download = page.waitForEvent('download');
 	await button(page, 'Download ZUGFeRD').click();
@@ -79,8 +83,7 @@ test('an invoice is credited in part, overpaid, refunded and reissued', async ({
 	await fromSheet(page, 'Credit a part');
 	await page.getByRole('textbox', { name: 'Leistung' }).fill('0,5');
 	await button(page, 'Create draft').click();
-	await button(page, 'Finalise').click();
-	await page.getByRole('dialog').getByRole('button', { name: 'Finalise' }).click();
+	await pressAndConfirm(page, 'Finalise');
 	await page
 		.getByRole('link', { name: /^Invoice RE/ })
 		.filter({ visible: true })

@@ -54,6 +54,16 @@ export async function signInAs(page, { token }, origin = '') {
 /** Screens beneath the current one stay in the page, hidden. */
 export const visibleText = (page, text) => page.getByText(text).filter({ visible: true });
 
+/** The one on top, where a dialog repeats the name of the button that opened it. */
+export const button = (page, name) =>
+	page.getByRole('button', { name, exact: true }).filter({ visible: true }).last();
+
+/** Presses a button and then the one that confirms it. */
+export async function pressAndConfirm(page, name) {
+	await button(page, name).click();
+	await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+}
+
 const VIEWS = [
 	{ view: 'phone', width: 360, height: 760 },
 	{ view: 'desktop', width: 1440, height: 900 },

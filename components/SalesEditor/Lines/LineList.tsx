@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { useEditor, useEditorLayout, useSlice } from '@/components/SalesEditor/EditorContext';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { BillHoursButton } from '@/components/Time/BillHoursButton';
 
 import { LineRow } from './LineRow';
 import { TableHead } from './TableHead';
@@ -42,6 +43,7 @@ export function LineList() {
 					label={t('lines.addText')}
 					onPress={() => lines.add('text')}
 				/>
+				<BillHoursButton />
 			</View>
 			{isTable && Platform.OS === 'web' && (
 				<Text variant='caption' tone='muted'>

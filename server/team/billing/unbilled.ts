@@ -2,6 +2,7 @@ import { and, eq, inArray, isNotNull, ne, sql } from 'drizzle-orm';
 
 import { salesBodies, salesDocs } from '@/db/tables/sales';
 import { assignments, timeEntries } from '@/db/tables/team';
+import type { Day } from '@/domain/days';
 import { dayAt } from '@/domain/team/berlinTime';
 import { isFinished, workedMinutes } from '@/domain/team/hours';
 import { type Scope, visible } from '@/server/records/scope';
@@ -55,8 +56,16 @@ export function unbilledEntries(scope: Scope, customerId: string) {
 	return entries.filter(isFinished).filter((entry) => !isBilled(entry) && workedMinutes(entry) > 0);
 }
 
+export interface UnbilledJob {
+	id: string;
+	title: string;
+	/** The first day with unbilled hours. */
+	day: Day;
+	minutes: number;
+}
+
 export function unbilledByAssignment(scope: Scope, customerId: string) {
-	const sums = new Map<string, { id: string; title: string; day: string; minutes: number }>();
+	const sums = new Map<string, UnbilledJob>();
 	for (const entry of unbilledEntries(scope, customerId)) {
 		const id = entry.assignmentId ?? '';
 		const before = sums.get(id) ?? { id, title: entry.title, day: dayAt(entry.start), minutes: 0 };
