@@ -1,9 +1,9 @@
-import { readFileSync } from 'node:fs';
-
 import { expect, takeShots, test, visibleText } from '@/__tests__/browser/support';
 import { ADVISER, readPackage } from '@/__tests__/support/datevFiles';
 import { CUSTOMER, line } from '@/__tests__/support/samples';
 import { addMonths, berlinDay, startOfMonth } from '@/domain/days';
+
+import { downloadBy } from './download';
 
 const LAST_MONTH = addMonths(startOfMonth(berlinDay(new Date())), -1);
 
@@ -24,11 +24,6 @@ async function fillBooks(owner) {
 }
 
 const button = (page, name) => page.getByRole('button', { name }).filter({ visible: true });
-
-async function downloadBy(page, name) {
-	const [download] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
-	return readFileSync(await download.path());
-}
 
 test('sets up, previews, exports, downloads again and withdraws', async ({ page, owner }) => {
 	const invoiceId = await fillBooks(owner);
