@@ -27,13 +27,15 @@ export function BillHoursDialog({ jobs, onClose }: BillHoursDialogProps) {
 	const { t } = useTranslation(['team', 'common']);
 	const format = useFormat();
 	const editor = useEditor();
-	const lastItem = rowsInOrder(editor.values()).findLast(({ line }) => line.kind === 'item')?.line;
+	const lines = rowsInOrder(editor.values()).map(({ line }) => line);
+	const lastItem = lines.findLast(({ kind }) => kind === 'item');
 	const form = useZodForm(billHoursInput, {
 		defaultValues: {
 			text: LINE_TEXTS[editor.customer.get()?.language ?? 'de'],
 			vatRate: lastItem?.vatRate,
 			zeroReason: lastItem?.zeroReason,
-			labourPercent: '100',
+			// Alone it would print a § 35a share that leaves out the labour in the other lines.
+			labourPercent: lines.some(({ labourPercent }) => labourPercent) ? '100' : null,
 			assignmentIds: jobs.map(({ id }) => id),
 		},
 	});
