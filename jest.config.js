@@ -8,8 +8,13 @@ module.exports = {
 			displayName: 'node',
 			testMatch: ['<rootDir>/__tests__/{domain,server,templates,locales}/**/*.test.ts'],
 		},
-{displayName:'app',preset:'jest-expo/android',testMatch:['<rootDir>/__tests__/app/**/*.test.{ts,tsx}'],
-moduleNameMapper:{'\\.css$':'<rootDir>/__mocks__/empty.js',...node.moduleNameMapper},modulePathIgnorePatterns:node.modulePathIgnorePatterns,
-setupFiles:['<rootDir>/__mocks__/nativeModules.js']},
+		{
+			displayName: 'app',
+			preset: 'jest-expo/android',
+			testMatch: ['<rootDir>/__tests__/app/**/*.test.{ts,tsx}'],
+			moduleNameMapper: { '\\.css$': '<rootDir>/__mocks__/empty.js', ...node.moduleNameMapper },
+			modulePathIgnorePatterns: node.modulePathIgnorePatterns,
+			setupFiles: ['<rootDir>/__mocks__/nativeModules.js'],
+		},
 	],
 };

@@ -8,7 +8,9 @@ export default function NotFoundRoute() {
 	const { t } = useTranslation();
 	return (
 		<Screen title={t('appName')}>
-			<EmptyState icon='compass-outline' title={t('notFound')}><Button label={t('modules.home')} href='/' /></EmptyState>
+			<EmptyState icon='compass-outline' title={t('notFound')}>
+				<Button label={t('modules.home')} href='/' />
+			</EmptyState>
 		</Screen>
 	);
 }

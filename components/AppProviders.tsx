@@ -27,7 +27,10 @@ function useIsStarted() {
 function useNavigationTheme() {
 	const { scheme, colors } = useTheme();
 	const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
-	return useMemo(() => ({ ...base, colors: { ...base.colors, background: colors.background } }), [base, colors]);
+	return useMemo(
+		() => ({ ...base, colors: { ...base.colors, background: colors.background } }),
+		[base, colors],
+	);
 }
 
 export function AppProviders({ children }: AppProvidersProps) {

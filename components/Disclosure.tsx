@@ -15,9 +15,15 @@ interface DisclosureProps {
 	children: ReactNode;
 }
 
-export function Disclosure({ title, summary, isInitiallyOpen = false, children, ...outside }: DisclosureProps) {
-const [isOpenInside, setIsOpenInside] = useState(isInitiallyOpen);
-const { isOpen = isOpenInside, onToggle = setIsOpenInside } = outside;
+export function Disclosure({
+	title,
+	summary,
+	isInitiallyOpen = false,
+	children,
+	...outside
+}: DisclosureProps) {
+	const [isOpenInside, setIsOpenInside] = useState(isInitiallyOpen);
+	const { isOpen = isOpenInside, onToggle = setIsOpenInside } = outside;
 	return (
 		<View className='gap-3'>
 			<Touchable

@@ -10,5 +10,9 @@ interface GlyphProps extends TextProps {
 /** Draws from the cut-down font that the web build makes; the whole one weighs 390 kB. */
 export function Glyph({ name, size, color, style, ...props }: GlyphProps) {
 	const look = { fontFamily: 'Icons', fontSize: size, lineHeight: size, width: size, color };
-	return <Text {...props} selectable={false} style={[look, style]}>{String.fromCodePoint(glyphs[name])}</Text>;
+	return (
+		<Text {...props} selectable={false} style={[look, style]}>
+			{String.fromCodePoint(glyphs[name])}
+		</Text>
+	);
 }

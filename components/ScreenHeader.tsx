@@ -18,7 +18,7 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, hasBack, backTo, actions }: ScreenHeaderProps) {
 	const { t } = useTranslation();
 	const isWide = useIsWide();
-const isCramped = !isWide && (hasBack || title.length > (actions ? 16 : 22));
+	const isCramped = !isWide && (hasBack || title.length > (actions ? 16 : 22));
 	const handleBack = () => (router.canGoBack() ? router.back() : router.replace(backTo));
 	return (
 		<View

@@ -16,7 +16,14 @@ export function StartScreen({ error, onRetry }: StartScreenProps) {
 	const { t } = useTranslation('account');
 	return (
 		<View className='w-full max-w-md flex-1 justify-center gap-4 self-center p-4'>
-			{error ? <><LoadError error={error} onRetry={onRetry} /><Button variant='plain' label={t('signOut')} onPress={signOut} /></> : <Loading />}
+			{error ? (
+				<>
+					<LoadError error={error} onRetry={onRetry} />
+					<Button variant='plain' label={t('signOut')} onPress={signOut} />
+				</>
+			) : (
+				<Loading />
+			)}
 		</View>
 	);
 }

@@ -16,7 +16,11 @@ interface SessionProviderProps {
 
 export function SessionProvider({ children }: SessionProviderProps) {
 	const token = useStore(sessionToken);
-	const query = useQuery({ queryKey: ['me'], queryFn: () => unwrap(meApi.index.$get()), enabled: !!token });
+	const query = useQuery({
+		queryKey: ['me'],
+		queryFn: () => unwrap(meApi.index.$get()),
+		enabled: !!token,
+	});
 	const me = token ? query.data : null;
 	const memberId = me?.member?.id;
 	useLayoutEffect(() => (memberId ? openOutbox(memberId) : undefined), [memberId, token]);
@@ -28,5 +32,10 @@ export function SessionProvider({ children }: SessionProviderProps) {
 export function useSession() {
 	const me = use(SessionContext);
 	const role = me?.member?.role;
-	return { ...me, role, isOwner: role === 'owner', isOffice: role === 'owner' || role === 'office' };
+	return {
+		...me,
+		role,
+		isOwner: role === 'owner',
+		isOffice: role === 'owner' || role === 'office',
+	};
 }

@@ -7,7 +7,8 @@ const CHECK_EVERY_MS = 3_600_000;
 
 async function register(onWaiting: (worker: ServiceWorker) => void) {
 	const registration = await navigator.serviceWorker.register('/sw.js');
-	const report = () => registration.waiting && registration.active && onWaiting(registration.waiting);
+	const report = () =>
+		registration.waiting && registration.active && onWaiting(registration.waiting);
 	const watch = () => registration.installing?.addEventListener('statechange', report);
 	registration.addEventListener('updatefound', watch);
 	setInterval(() => registration.update().catch(() => null), CHECK_EVERY_MS);
@@ -18,7 +19,8 @@ async function register(onWaiting: (worker: ServiceWorker) => void) {
 /** The worker takes over only if this is the app's one open tab; see `public/takeOver.js`. */
 function activate(worker: ServiceWorker) {
 	navigator.serviceWorker.oncontrollerchange = () => location.reload();
-	navigator.serviceWorker.onmessage = () => notify(i18n.t('offline:update.closeOthers'), { tone: 'danger' });
+	navigator.serviceWorker.onmessage = () =>
+		notify(i18n.t('offline:update.closeOthers'), { tone: 'danger' });
 	worker.postMessage('takeOver');
 }
 

@@ -26,7 +26,7 @@ export function useField<Values extends FieldValues, Output>({
 	control,
 	name,
 	label,
-isLabelHidden,
+	isLabelHidden,
 	hint,
 	isDisabled,
 	className,
@@ -41,6 +41,13 @@ isLabelHidden,
 	const ownLabel = label ?? fieldLabel(i18n, name.slice(name.lastIndexOf('.') + 1));
 	return {
 		field,
-		frame: { label: ownLabel, isLabelHidden, hint, error: fieldState.error?.message, isDisabled, className },
+		frame: {
+			label: ownLabel,
+			isLabelHidden,
+			hint,
+			error: fieldState.error?.message,
+			isDisabled,
+			className,
+		},
 	};
 }

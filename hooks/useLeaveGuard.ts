@@ -28,7 +28,10 @@ export function useLeaveGuard(hasUnsavedInput: boolean) {
 		if (!hasUnsavedInput || Platform.OS !== 'web') return;
 		const handleUnload = (event: Event) => event.preventDefault();
 		window.addEventListener('beforeunload', handleUnload);
-unsavedForms.set(unsavedForms.get() + 1);
-return () => {window.removeEventListener('beforeunload', handleUnload);unsavedForms.set(unsavedForms.get() - 1);};
+		unsavedForms.set(unsavedForms.get() + 1);
+		return () => {
+			window.removeEventListener('beforeunload', handleUnload);
+			unsavedForms.set(unsavedForms.get() - 1);
+		};
 	}, [hasUnsavedInput]);
 }

@@ -8,11 +8,10 @@ export function originOf(typed: string): string | null {
 	return host && !host.endsWith(':') ? scheme + host : null;
 }
 
-
 /** Keeps the address only if one of our servers answers there. */
 export async function connectTo(typed: string): Promise<boolean> {
 	const serverAddress = originOf(typed);
-if (!serverAddress || !(await isServerAt(serverAddress))) return false;
+	if (!serverAddress || !(await isServerAt(serverAddress))) return false;
 	await setPreferences({ serverAddress });
 	return true;
 }

@@ -9,7 +9,11 @@ const LOGOUT_WAIT_MS = 5000;
 export const signIn = ({ token }: { token: string }) => setToken(token);
 
 const confirmLeavingEntries = () =>
-	confirm({ title: i18n.t('offline:waiting.title'), message: i18n.t('offline:signOutWarning'), confirmLabel: i18n.t('account:signOut') });
+	confirm({
+		title: i18n.t('offline:waiting.title'),
+		message: i18n.t('offline:signOutWarning'),
+		confirmLabel: i18n.t('account:signOut'),
+	});
 
 /** Works offline too; the server's record of the sign-in then expires by itself. */
 export async function signOut() {

@@ -15,7 +15,9 @@ export async function restoreApp() {
 
 /** Starts what runs beside the screens, and returns the function that stops it. */
 export function startApp() {
-	const focus = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+	const focus = AppState.addEventListener('change', (state) =>
+		focusManager.setFocused(state === 'active'),
+	);
 	const stops = [watchConnection(), keepQueries(), () => focus.remove()];
 	return () => stops.forEach((stop) => stop());
 }

@@ -38,7 +38,7 @@ it('has a folder only for languages that the app names, and the server speaks ea
 });
 
 describe.each(folders)('%s', (language) => {
-	const texts = new Map(flatten(require(`@/locales/${language}`).default));
+	const texts = new Map(flatten(jest.requireActual(`@/locales/${language}`).default));
 	const needed = keysNeededIn(language);
 
 	it('has every text, in every plural form of the language', () => {

@@ -9,11 +9,7 @@ export default function TabsLayout() {
 	useLauncherShortcut();
 	return (
 		<IsTabContext value>
-			<Tabs
-				backBehavior='history'
-				{...NAVIGATOR_OPTIONS}
-				tabBar={() => <TabBar />}
-			/>
+			<Tabs backBehavior='history' {...NAVIGATOR_OPTIONS} tabBar={() => <TabBar />} />
 		</IsTabContext>
 	);
 }

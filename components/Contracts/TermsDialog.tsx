@@ -35,14 +35,14 @@ export function TermsDialog({ contract, onClose }: TermsDialogProps) {
 			onClose={onClose}>
 			<DateField control={control} name='endDate' hint={t('contract.endHint')} />
 			{changes.fields.map((change, index) => (
-				<View key={change.id} className='flex-row flex-wrap items-end gap-2'>
+				<View key={change.id} className='flex-row items-end gap-2'>
 					<DateField
 						control={control}
 						name={`priceChanges.${index}.from`}
 						label={t('contract.priceFrom')}
-						className='grow'
+						className='min-w-0 flex-1'
 					/>
-					<NumberField control={control} name={`priceChanges.${index}.percent`} className='w-20' />
+					<NumberField control={control} name={`priceChanges.${index}.percent`} className='w-16' />
 					<IconButton
 						icon='close-circle-outline'
 						tone='danger'

@@ -19,7 +19,7 @@ export const inputLook = ({ error, isDisabled }: Pick<FrameProps, 'error' | 'isD
 /** The label above an input, and its error or hint beneath. */
 export function FieldFrame({
 	label,
-isLabelHidden,
+	isLabelHidden,
 	hint,
 	error,
 	className = '',

@@ -12,7 +12,15 @@ interface InputProps extends FrameProps, TextInputProps {
 	ref?: Ref<TextInput>;
 }
 
-export function Input({ label, isLabelHidden, hint, error, isDisabled, className, ...input }: InputProps) {
+export function Input({
+	label,
+	isLabelHidden,
+	hint,
+	error,
+	isDisabled,
+	className,
+	...input
+}: InputProps) {
 	const { colors } = useTheme();
 	const submit = use(SubmitContext);
 	return (

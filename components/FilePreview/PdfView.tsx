@@ -15,6 +15,17 @@ export function PdfView({ bytes, label }: PdfViewProps) {
 	const { t } = useTranslation();
 	const view = useRef<WebView>(null);
 	const uri = `${preferences.get().serverAddress}/pdf/index.html`;
-	const handleReady = () => view.current?.injectJavaScript(`showPdf(...${JSON.stringify([toBase64(bytes), t('noPreview')])});true`);
-	return <WebView ref={view} aria-label={label} nestedScrollEnabled source={{ uri }} onMessage={handleReady} />;
+	const handleReady = () =>
+		view.current?.injectJavaScript(
+			`showPdf(...${JSON.stringify([toBase64(bytes), t('noPreview')])});true`,
+		);
+	return (
+		<WebView
+			ref={view}
+			aria-label={label}
+			nestedScrollEnabled
+			source={{ uri }}
+			onMessage={handleReady}
+		/>
+	);
 }

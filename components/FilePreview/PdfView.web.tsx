@@ -16,9 +16,14 @@ export function PdfView({ bytes, label }: PdfViewProps) {
 	useEffect(() => {
 		const file = URL.createObjectURL(new Blob([bytes], { type: 'application/pdf' }));
 		// A new frame each time, as a changed address would add a step to the browser's history.
-		const frame = Object.assign(document.createElement('iframe'), { title: label, className: 'h-full w-full' });
+		const frame = Object.assign(document.createElement('iframe'), {
+			title: label,
+			className: 'h-full w-full',
+		});
 		frame.src = isBuiltIn ? `${file}#navpanes=0&view=FitH` : '/pdf/index.html';
-		if (!isBuiltIn) frame.onload = () => (frame.contentWindow as ViewerWindow).showPdf?.(toBase64(bytes), failureText);
+		if (!isBuiltIn)
+			frame.onload = () =>
+				(frame.contentWindow as ViewerWindow).showPdf?.(toBase64(bytes), failureText);
 		box.current?.replaceChildren(frame);
 		return () => URL.revokeObjectURL(file);
 	}, [bytes, isBuiltIn, label, failureText]);

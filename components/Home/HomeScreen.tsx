@@ -14,7 +14,12 @@ export function HomeScreen() {
 	const { t } = useTranslation();
 	const { isOffice, business } = useSession();
 	const isWide = useIsWide();
-	const sales = <><SalesOverview />{isWide && <RecentSales />}</>;
+	const sales = (
+		<>
+			<SalesOverview />
+			{isWide && <RecentSales />}
+		</>
+	);
 	return (
 		<Screen title={business?.name ?? t('appName')}>
 			{isOffice ? <Columns main={sales} side={<HomeCards />} /> : <HomeCards />}

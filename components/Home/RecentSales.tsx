@@ -10,5 +10,11 @@ export function RecentSales() {
 	const { t } = useTranslation('account');
 	const { items } = useSalesDocs({});
 	if (items.length === 0) return null;
-	return <Section title={t('home.recent')}>{items.slice(0, SHOWN).map((doc) => <SalesCard key={doc.id} doc={doc} />)}</Section>;
+	return (
+		<Section title={t('home.recent')}>
+			{items.slice(0, SHOWN).map((doc) => (
+				<SalesCard key={doc.id} doc={doc} />
+			))}
+		</Section>
+	);
 }

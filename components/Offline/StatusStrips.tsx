@@ -22,16 +22,32 @@ export function StatusStrips() {
 	const isEditing = useStore(unsavedForms) > 0;
 	const entries = useWaiting();
 	const refused = entries.filter((entry) => entry.refusal).length;
-	const waiting = refused > 0 ? t('refusedCount', { number: refused }) : t('waitingCount', { number: entries.length });
+	const waiting =
+		refused > 0
+			? t('refusedCount', { number: refused })
+			: t('waitingCount', { number: entries.length });
 	return (
 		<View role='banner' aria-live='polite'>
 			{isDemo && <Strip tone='action' icon='flask-outline' text={t('demo')} />}
 			{entries.length > 0 ? (
-				<Strip tone={refused > 0 ? 'danger' : 'warning'} icon={isOnline ? 'cloud-upload-outline' : 'cloud-offline-outline'} text={isOnline ? waiting : `${t('offline')} · ${waiting}`} onPress={() => setIsOpen(true)} />
+				<Strip
+					tone={refused > 0 ? 'danger' : 'warning'}
+					icon={isOnline ? 'cloud-upload-outline' : 'cloud-offline-outline'}
+					text={isOnline ? waiting : `${t('offline')} · ${waiting}`}
+					onPress={() => setIsOpen(true)}
+				/>
 			) : (
-				!isOnline && <Strip tone='warning' icon='cloud-offline-outline' text={`${t('offline')} · ${t('showingCache')}`} />
+				!isOnline && (
+					<Strip
+						tone='warning'
+						icon='cloud-offline-outline'
+						text={`${t('offline')} · ${t('showingCache')}`}
+					/>
+				)
 			)}
-			{applyUpdate && isOnline && !isEditing && <Strip tone='action' icon='refresh' text={t('update.load')} onPress={applyUpdate} />}
+			{applyUpdate && isOnline && !isEditing && (
+				<Strip tone='action' icon='refresh' text={t('update.load')} onPress={applyUpdate} />
+			)}
 			{isOpen && <WaitingDialog onClose={() => setIsOpen(false)} />}
 		</View>
 	);

@@ -16,9 +16,13 @@ interface StripProps {
 export function Strip({ text, icon, tone, onPress }: StripProps) {
 	const Box = onPress ? Touchable : View;
 	return (
-		<Box {...(onPress && { onPress })} className={`flex-row items-center justify-center gap-2 px-4 py-1 ${onPress ? 'min-h-12' : ''} ${FILLS[tone]}`}>
+		<Box
+			{...(onPress && { onPress })}
+			className={`flex-row items-center justify-center gap-2 px-4 py-1 ${onPress ? 'min-h-12' : ''} ${FILLS[tone]}`}>
 			<Icon name={icon} size={16} tone='onAction' />
-			<Text variant='label' tone='onAction' className='shrink'>{text}</Text>
+			<Text variant='label' tone='onAction' className='shrink'>
+				{text}
+			</Text>
 			{onPress && <Icon name='chevron-forward' size={16} tone='onAction' />}
 		</Box>
 	);

@@ -16,7 +16,9 @@ export function WaitingDialog({ onClose }: WaitingDialogProps) {
 	return (
 		<Dialog shape='sheet' title={t('waiting.title')} onClose={onClose}>
 			<Text tone='muted'>{t(entries.length > 0 ? 'waiting.hint' : 'waiting.none')}</Text>
-			{entries.map((entry) => <WaitingEntry key={entry.id} entry={entry} onOpen={onClose} />)}
+			{entries.map((entry) => (
+				<WaitingEntry key={entry.id} entry={entry} onOpen={onClose} />
+			))}
 		</Dialog>
 	);
 }

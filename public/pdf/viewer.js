@@ -11,12 +11,18 @@ const PAGE_PIXELS = 1400;
 /** A page is drawn when it scrolls near, so that a long file fits in a phone's memory. */
 function addPage(page) {
 	const viewport = page.getViewport({ scale: PAGE_PIXELS / page.getViewport({ scale: 1 }).width });
-	const canvas = Object.assign(document.createElement('canvas'), { width: viewport.width, height: viewport.height });
-	const observer = new IntersectionObserver((entries) => {
-		if (!entries.some((entry) => entry.isIntersecting)) return;
-		observer.disconnect();
-		page.render({ canvas, viewport });
-	}, { root: document, rootMargin: '100%' });
+	const canvas = Object.assign(document.createElement('canvas'), {
+		width: viewport.width,
+		height: viewport.height,
+	});
+	const observer = new IntersectionObserver(
+		(entries) => {
+			if (!entries.some((entry) => entry.isIntersecting)) return;
+			observer.disconnect();
+			page.render({ canvas, viewport });
+		},
+		{ root: document, rootMargin: '100%' },
+	);
 	observer.observe(document.body.appendChild(canvas));
 }
 

@@ -7,7 +7,10 @@ import { filesIn } from './files';
 type Range = [first: number, last: number];
 
 const ICONS = 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons';
-const WEIGHTS = [{ weight: 400, style: '400Regular' }, { weight: 700, style: '700Bold' }];
+const WEIGHTS = [
+	{ weight: 400, style: '400Regular' },
+	{ weight: 700, style: '700Bold' },
+];
 
 /** A browser fetches a script's file only when a page shows one of its letters. */
 // prettier-ignore
@@ -17,7 +20,8 @@ const SCRIPTS: { name: string; source: string; ranges: Range[] }[] = [
 	{ name: 'arabic', source: 'noto-sans-arabic/%/NotoSansArabic_%', ranges: [[0x60c, 0x670]] },
 ];
 
-const lettersOf = ([first, last]: Range) => String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, offset) => first + offset));
+const lettersOf = ([first, last]: Range) =>
+	String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, offset) => first + offset));
 
 const unicodeRange = ([first, last]: Range) => `U+${first.toString(16)}-${last.toString(16)}`;
 
@@ -27,10 +31,17 @@ async function cut(source: string, letters: string, target: string) {
 
 /** Every icon whose name the app's source quotes, with its outline twin. */
 function usedIcons() {
-	const glyphs: Record<string, number> = JSON.parse(readFileSync(`${ICONS}/glyphmaps/Ionicons.json`, 'utf8'));
-	const source = ['app', 'components', 'hooks', 'utils'].flatMap(filesIn).map((file) => readFileSync(file, 'utf8')).join();
+	const glyphs: Record<string, number> = JSON.parse(
+		readFileSync(`${ICONS}/glyphmaps/Ionicons.json`, 'utf8'),
+	);
+	const source = ['app', 'components', 'hooks', 'utils']
+		.flatMap(filesIn)
+		.map((file) => readFileSync(file, 'utf8'))
+		.join();
 	const quoted = new Set(source.match(/(?<=['"`])[a-z-]+(?=['"`])/g));
-	const used = Object.entries(glyphs).filter(([name]) => quoted.has(name) || quoted.has(name.replace(/-outline$/, '')));
+	const used = Object.entries(glyphs).filter(
+		([name]) => quoted.has(name) || quoted.has(name.replace(/-outline$/, '')),
+	);
 	return String.fromCodePoint(...used.map(([, code]) => code));
 }
 
@@ -41,8 +52,14 @@ export async function writeFonts(folder: string) {
 	for (const { name, source, ranges } of SCRIPTS) {
 		for (const { weight, style } of WEIGHTS) {
 			const file = `${name}-${weight}.woff2`;
-			await cut(`node_modules/@expo-google-fonts/${source.replaceAll('%', style)}.ttf`, ranges.map(lettersOf).join(''), `${folder}/${file}`);
-			faces.push(`font-family:NotoSans;font-weight:${weight};font-display:swap;src:url(${file});unicode-range:${ranges.map(unicodeRange).join()}`);
+			await cut(
+				`node_modules/@expo-google-fonts/${source.replaceAll('%', style)}.ttf`,
+				ranges.map(lettersOf).join(''),
+				`${folder}/${file}`,
+			);
+			faces.push(
+				`font-family:NotoSans;font-weight:${weight};font-display:swap;src:url(${file});unicode-range:${ranges.map(unicodeRange).join()}`,
+			);
 		}
 	}
 	writeFileSync(`${folder}/fonts.css`, faces.map((face) => `@font-face{${face}}`).join('\n'));

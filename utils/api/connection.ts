@@ -20,17 +20,19 @@ export const isServerAt = (address: string): Promise<boolean> =>
  * down, or run on this very laptop with no network at all.
  */
 export async function checkConnection() {
-	onlineManager.setOnline(!hasServerAddress() || (await isServerAt(preferences.get().serverAddress)));
+	onlineManager.setOnline(
+		!hasServerAddress() || (await isServerAt(preferences.get().serverAddress)),
+	);
 }
 
 export function watchConnection() {
-// This replaces React Query's own listener, which believes the browser.
-onlineManager.setEventListener(() => undefined);
-		const network = addNetworkStateListener(() => void checkConnection());
-		const timer = setInterval(() => onlineManager.isOnline() || checkConnection(), PROBE_EVERY_MS);
-		void checkConnection();
-		return () => {
-			network.remove();
-			clearInterval(timer);
-};
+	// This replaces React Query's own listener, which believes the browser.
+	onlineManager.setEventListener(() => undefined);
+	const network = addNetworkStateListener(() => void checkConnection());
+	const timer = setInterval(() => onlineManager.isOnline() || checkConnection(), PROBE_EVERY_MS);
+	void checkConnection();
+	return () => {
+		network.remove();
+		clearInterval(timer);
+	};
 }

@@ -8,10 +8,11 @@ export const queryClient = new QueryClient({
 			// Asking anyway lets a screen with nothing cached say that it is offline, not wait forever.
 			networkMode: 'always',
 			refetchOnReconnect: true,
-			retry: (failures, error) => error instanceof NetworkError && failures < 1 && onlineManager.isOnline(),
+			retry: (failures, error) =>
+				error instanceof NetworkError && failures < 1 && onlineManager.isOnline(),
 			retryDelay: 500,
-// What a screen has read stays, for the next time that there is no connection.
-gcTime: Infinity,
+			// What a screen has read stays, for the next time that there is no connection.
+			gcTime: Infinity,
 		},
 		mutations: { networkMode: 'always' },
 	},

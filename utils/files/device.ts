@@ -7,7 +7,7 @@ export const readBytes = ({ uri }: LocalFile) => new File(uri).bytes();
 
 /** Expo's fetch takes a file object, and names the part after it. */
 export async function appendFile(form: FormData, file: LocalFile) {
-const part = { name: file.name, type: file.mimeType, bytes: () => readBytes(file) };
+	const part = { name: file.name, type: file.mimeType, bytes: () => readBytes(file) };
 	form.append('file', part as unknown as Blob);
 }
 

@@ -1,9 +1,10 @@
 import type { FileContent, LocalFile } from './types';
 
-export const readBytes = async ({ uri }: LocalFile) => new Uint8Array(await (await fetch(uri)).arrayBuffer());
+export const readBytes = async ({ uri }: LocalFile) =>
+	new Uint8Array(await (await fetch(uri)).arrayBuffer());
 
 export async function appendFile(form: FormData, file: LocalFile) {
-form.append('file', new Blob([await readBytes(file)], { type: file.mimeType }), file.name);
+	form.append('file', new Blob([await readBytes(file)], { type: file.mimeType }), file.name);
 }
 
 export async function saveFile({ bytes, mimeType, name = 'file' }: FileContent) {

@@ -3,9 +3,16 @@ import type { Instant } from '@/domain/days';
 import type { Call, OutboxEntry, Step, StoredEntry, Write } from './types';
 
 /** The later fields over the earlier call, which keeps the version that the user started from. */
-const merge = ({ method, path, body }: Call, later: Call): Call => ({ method, path, body: { ...body, ...later.body, version: body.version } });
+const merge = ({ method, path, body }: Call, later: Call): Call => ({
+	method,
+	path,
+	body: { ...body, ...later.body, version: body.version },
+});
 
-export const asOneCall = ({ steps: [first, ...rest], ...entry }: StoredEntry): OutboxEntry => ({ ...entry, ...rest.reduce(merge, first) });
+export const asOneCall = ({ steps: [first, ...rest], ...entry }: StoredEntry): OutboxEntry => ({
+	...entry,
+	...rest.reduce(merge, first),
+});
 
 function withStep([first, ...rest]: StoredEntry['steps'], call: Call): StoredEntry['steps'] {
 	if (!first.mayHaveArrived) return [[...rest, call].reduce(merge, first)];
@@ -29,13 +36,17 @@ export const withFirstStep = (entry: StoredEntry, change: Partial<Step>): Stored
 export function afterFirstStep(entry: StoredEntry, version: unknown): StoredEntry | undefined {
 	const [, next, ...rest] = entry.steps;
 	if (!next) return undefined;
-	const target = next.method === 'POST' && { method: 'PATCH' as const, path: `${next.path}/${entry.id}` };
+	const target = next.method === 'POST' && {
+		method: 'PATCH' as const,
+		path: `${next.path}/${entry.id}`,
+	};
 	return { ...entry, steps: [{ ...next, ...target, body: { ...next.body, version } }, ...rest] };
 }
 
 /** Whether the record holds every value that was sent, whatever the server added. */
 export function holds(record: unknown, sent: unknown): boolean {
-	if (typeof sent !== 'object' || sent === null) return sent === undefined || sent === (record ?? null);
+	if (typeof sent !== 'object' || sent === null)
+		return sent === undefined || sent === (record ?? null);
 	if (typeof record !== 'object' || record === null) return false;
 	if (Array.isArray(sent) && Object.keys(record).length !== sent.length) return false;
 	return Object.entries(sent).every(([key, value]) => holds(Reflect.get(record, key), value));

@@ -39,9 +39,12 @@ async function publish(sender: Sender) {
 
 /** Sends a kind's entries in the order they were made. A refused one does not hold up the rest. */
 async function sendWaiting(sender: Sender, kind: OutboxKind, except?: string) {
-	const due = (await waitingFor(sender)).filter((entry) => entry.kind === kind && !entry.refusal && entry.id !== except);
+	const due = (await waitingFor(sender)).filter(
+		(entry) => entry.kind === kind && !entry.refusal && entry.id !== except,
+	);
 	try {
-		for (const { id } of due) await deliver(sender, id).catch((error) => isTemporary(error) && Promise.reject(error));
+		for (const { id } of due)
+			await deliver(sender, id).catch((error) => isTemporary(error) && Promise.reject(error));
 	} finally {
 		// The lists are read again first, so that an entry never vanishes between the two.
 		if (due.length > 0 && onlineManager.isOnline()) await refreshQueries();
@@ -52,7 +55,8 @@ export async function syncOutbox() {
 	const sender = current;
 	if (!sender) return;
 	const sync = async (kind: OutboxKind) => {
-		if (onlineManager.isOnline()) await inTurn(kind, () => sendWaiting(sender, kind)).catch(() => null);
+		if (onlineManager.isOnline())
+			await inTurn(kind, () => sendWaiting(sender, kind)).catch(() => null);
 		await publish(sender);
 	};
 	await Promise.all(KINDS.map(sync));
@@ -116,7 +120,8 @@ async function decide(id: string, change: (entry: StoredEntry) => StoredEntry | 
 
 export const discardWaiting = (id: string) => decide(id, () => undefined);
 
-export const retryWaiting = (id: string) => decide(id, (entry) => ({ ...entry, refusal: undefined })).then(syncOutbox);
+export const retryWaiting = (id: string) =>
+	decide(id, (entry) => ({ ...entry, refusal: undefined })).then(syncOutbox);
 
 /** Settles a conflict in favour of this device: without a version, the server takes the write. */
 export async function overwriteWithWaiting(id: string) {

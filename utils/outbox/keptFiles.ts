@@ -9,7 +9,11 @@ export async function keepFile(id: string, file: LocalFile) {
 	await new File(file.uri).copy(placeOf(id), { overwrite: true });
 }
 
-export async function withKeptFile<Result>(id: string, file: LocalFile, read: (kept: LocalFile) => Promise<Result>) {
+export async function withKeptFile<Result>(
+	id: string,
+	file: LocalFile,
+	read: (kept: LocalFile) => Promise<Result>,
+) {
 	return read({ ...file, uri: placeOf(id).uri });
 }
 

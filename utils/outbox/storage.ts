@@ -7,7 +7,8 @@ import type { StoredEntry } from './types';
 /** Each entry has a key of its own under its account, so no write can overwrite another. */
 const keyOf = (account: string, id = '') => `outbox ${account} ${id}`;
 
-const parse = (stored: string | null): StoredEntry | undefined => (stored ? JSON.parse(stored) : undefined);
+const parse = (stored: string | null): StoredEntry | undefined =>
+	stored ? JSON.parse(stored) : undefined;
 
 /** Oldest first. */
 export async function readEntries(account: string): Promise<StoredEntry[]> {
@@ -16,7 +17,8 @@ export async function readEntries(account: string): Promise<StoredEntry[]> {
 	return entries.sort((a, b) => a.queuedAt.localeCompare(b.queuedAt));
 }
 
-export const readEntry = async (account: string, id: string) => parse(await AsyncStorage.getItem(keyOf(account, id)));
+export const readEntry = async (account: string, id: string) =>
+	parse(await AsyncStorage.getItem(keyOf(account, id)));
 
 type Change<Entry> = (entry: Entry) => StoredEntry | undefined;
 
@@ -31,4 +33,5 @@ export const putEntry = (account: string, id: string, change: Change<StoredEntry
 		return after;
 	});
 
-export const changeEntry = (account: string, id: string, change: Change<StoredEntry>) => putEntry(account, id, (entry) => entry && change(entry));
+export const changeEntry = (account: string, id: string, change: Change<StoredEntry>) =>
+	putEntry(account, id, (entry) => entry && change(entry));

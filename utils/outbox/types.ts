@@ -41,4 +41,5 @@ export interface StoredEntry extends Subject {
 /** An entry as screens see it: its steps as one call. */
 export type OutboxEntry = Omit<StoredEntry, 'steps'> & Call;
 
-export type Saved<Result> = { isQueued: false; record: Result } | { isQueued: true; record?: undefined };
+export type Saved<Result> =
+	{ isQueued: false; record: Result } | { isQueued: true; record?: undefined };

@@ -17,7 +17,8 @@ export const meAs = (role, id = 'member-1') => ({
 	business: { id: 'business-1', name: 'Malerbetrieb Yılmaz', locale: 'de' },
 });
 
-export const refusal = (status, code, field = '') => new Response(JSON.stringify({ field, code, message: code }), { status });
+export const refusal = (status, code, field = '') =>
+	new Response(JSON.stringify({ field, code, message: code }), { status });
 
 /**
  * Answers the app's calls from `routes`, such as `{ 'POST /items': (body) => ({ ...body }) }`.
@@ -28,12 +29,18 @@ export function stubServer(routes) {
 	const answers = { 'GET /health': { status: 'ok', hasMail: true }, ...routes };
 	globalThis.fetch = async (url, { method = 'GET', body, headers } = {}) => {
 		const route = `${method} ${String(url).replace(`${SERVER}/api`, '').split('?')[0]}`;
-		const call = { route, body: typeof body === 'string' ? JSON.parse(body) : body, token: headers?.get('Authorization') };
+		const call = {
+			route,
+			body: typeof body === 'string' ? JSON.parse(body) : body,
+			token: headers?.get('Authorization'),
+		};
 		calls.push(call);
 		const handler = answers[route] ?? refusal(404, 'notFound');
 		const answer = typeof handler === 'function' ? await handler(call.body) : handler;
 		if (answer instanceof Response) return answer.clone();
-		return new Response(JSON.stringify(answer), { headers: { 'Content-Type': 'application/json' } });
+		return new Response(JSON.stringify(answer), {
+			headers: { 'Content-Type': 'application/json' },
+		});
 	};
 	return calls;
 }
@@ -52,8 +59,16 @@ export async function renderScreen(element, { role = 'owner', routes = {} } = {}
 	await resetDevice();
 	const calls = stubServer({ 'GET /me': meAs(role), ...routes });
 	renderRouter({
-		_layout: () => <AppProviders><Stack screenOptions={{ headerShown: false }} /></AppProviders>,
-		index: () => <View testID='screen' style={{ flex: 1 }}>{element}</View>,
+		_layout: () => (
+			<AppProviders>
+				<Stack screenOptions={{ headerShown: false }} />
+			</AppProviders>
+		),
+		index: () => (
+			<View testID='screen' style={{ flex: 1 }}>
+				{element}
+			</View>
+		),
 	});
 	await waitFor(() => screen.getByTestId('screen'), { timeout: 20_000 });
 	return calls;

@@ -8,7 +8,7 @@ import { smtpMailer } from '@/server/mail/mailer';
 
 const FROM = 'Büro <post@office.example>';
 
-async function withSmtp(options, use) {
+async function withSmtp(options, run) {
 	const received = [];
 	const server = new SMTPServer({
 		authOptional: true,
@@ -24,7 +24,7 @@ async function withSmtp(options, use) {
 	});
 	await once(server.listen(0, '127.0.0.1'), 'listening');
 	const url = `smtp://127.0.0.1:${server.server.address().port}?greetingTimeout=${options.greetingTimeout ?? 30_000}`;
-	await use(smtpMailer({ url, from: FROM }), received).finally(
+	await run(smtpMailer({ url, from: FROM }), received).finally(
 		() => new Promise((done) => server.close(done)),
 	);
 }
