@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatsFor } from '@/utils/format';
+import { formatsFor } from '@/locales/format';
 
 export const useFormat = () => formatsFor(useTranslation().i18n.language);

@@ -4,7 +4,7 @@ import { berlinDay } from '@/domain/days';
 import type { BankAccountView } from '@/server/bank/accounts';
 import type { ShareView } from '@/server/bank/matching/suggestions';
 import type { ImportResult } from '@/server/bank/storeStatements';
-import type { Formats } from '@/utils/format';
+import type { Formats } from '@/locales/format';
 
 export const groupedIban = (iban: string): string => iban.replace(/(\w{4})(?=\w)/g, '$1 ');
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { CardDialogs } from '@/components/Sales/CardDialogs';
 import { SalesCard } from '@/components/Sales/SalesCard';
 import { Section } from '@/components/Section';
 import { useSalesDocs } from '@/hooks/useSalesDocs';
@@ -12,9 +13,11 @@ export function RecentSales() {
 	if (items.length === 0) return null;
 	return (
 		<Section title={t('home.recent')}>
-			{items.slice(0, SHOWN).map((doc) => (
-				<SalesCard key={doc.id} doc={doc} />
-			))}
+			<CardDialogs>
+				{items.slice(0, SHOWN).map((doc) => (
+					<SalesCard key={doc.id} doc={doc} />
+				))}
+			</CardDialogs>
 		</Section>
 	);
 }

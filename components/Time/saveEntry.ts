@@ -1,6 +1,6 @@
 import { dayAt } from '@/domain/team/berlinTime';
 import type { EntryFields, ShownEntry } from '@/hooks/useTimeEntries';
-import { formatsFor } from '@/utils/format';
+import { formatsFor } from '@/locales/format';
 import { i18n } from '@/utils/i18n';
 import { newId } from '@/utils/newId';
 import { saveOrQueue } from '@/utils/outbox';

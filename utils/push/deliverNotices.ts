@@ -4,7 +4,7 @@ import type { Notice, NoticeKind } from '@/domain/team/notices';
 import { unwrap } from '@/utils/api/client';
 import { refreshQueries } from '@/utils/api/queryClient';
 import { devicesApi } from '@/utils/api/team';
-import { formatsFor } from '@/utils/format';
+import { formatsFor } from '@/locales/format';
 import { i18n } from '@/utils/i18n';
 
 import { pushChannel } from './pushChannel';

@@ -6,6 +6,7 @@ import { useEditor, useSlice } from '@/components/SalesEditor/EditorContext';
 import { LineDetails } from './LineDetails';
 import { LineInputs } from './LineInputs';
 import { LineSummary } from './LineSummary';
+import { SKIPPED_OFF_SCREEN } from './skippedOffScreen';
 import { useLineName } from './useLineName';
 
 interface LineRowProps {
@@ -30,7 +31,12 @@ function LineFrame({ rowKey, isTable, children }: LineRowProps & { children: Rea
 	const keys: object = Platform.OS === 'web' ? { onKeyDownCapture: handleKey } : {};
 	const look = isTable ? 'border-b border-divider py-1.5' : 'rounded-card bg-card p-3';
 	return (
-		<View {...keys} role='group' aria-label={useLineName(rowKey)} className={`gap-3 ${look}`}>
+		<View
+			{...keys}
+			{...SKIPPED_OFF_SCREEN}
+			role='group'
+			aria-label={useLineName(rowKey)}
+			className={`gap-3 ${look}`}>
 			{children}
 		</View>
 	);

@@ -8,6 +8,7 @@ import { isWithin } from '@/utils/salesEditor/fieldPlaces';
 
 import { LineAmount } from './LineAmount';
 import { LineFacts } from './LineFacts';
+import { SKIPPED_OFF_SCREEN } from './skippedOffScreen';
 import { useLine } from './useLine';
 import { useLineName, usePosition } from './useLineName';
 
@@ -29,6 +30,7 @@ export function LineSummary({ rowKey }: LineSummaryProps) {
 	const look = kind === 'section' ? 'mt-2 py-1' : 'bg-card py-3';
 	return (
 		<Touchable
+			{...SKIPPED_OFF_SCREEN}
 			aria-label={`${name}: ${text}`}
 			onPress={() => view.goTo(`rows.${rowKey}.text`)}
 			className={`min-h-12 justify-center gap-1 rounded-card border px-3 ${look} ${hasFault ? 'border-danger' : 'border-transparent'}`}>
