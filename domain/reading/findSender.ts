@@ -10,14 +10,17 @@ const LEGAL_FORM =
 const AUTHORITY =
 	/finanzamt|zollamt|gericht\b|kammer\b|anstalt|behoerde|krankenkasse|berufsgenossenschaft|rentenversicherung|agentur fuer arbeit|^(stadt|gemeinde|landkreis)\b|\w{4,}amt\b/;
 const NOT_A_NAME =
-	/^\W*(\w*rechnung|invoice|quittung|kassen(bon|zettel|beleg)|\w*beleg|gutschrift|mahnung|seite|page|kopie|herrn?|frau|firma|an|tel|fax|datum|www|eur|stylesheet)\b|willkommen|vielen dank|oeffnungszeit|stra(ss|b)e\b|str\.|\d{3}| \d+ ?[a-z]?$|@|[.!?]$/;
+	/^\W*(\w*rechnung|invoice|quittung|kassen(bon|zettel|beleg)|\w*beleg|gutschrift|mahnung|seite|page|kopie|herrn?|frau|firma|an|tel|fax|datum|www|eur|stylesheet)\b|willkommen|gruess|geehrte|vielen dank|oeffnungszeit|stra(ss|b)e\b|str\.|\d{3}| \d+ ?[a-z]?$|@|[.!?]$/;
+/** At the start of a line: within a sentence it is the card processor's, or an advert's. */
+const WEB_SITE = /^w{3,}\. ?([a-z][a-z-]{2,})\.[a-z]{2,3}$/i;
 const SLOGAN = / \p{Ll}{3,}[.!?]$/u;
-const THIRD_PARTY = /\biban\b|\bbic\b|bank\b|sparkasse|payment|registergericht|\bhr[ab]\b/;
+const THIRD_PARTY =
+	/\biban\b|\bbic\b|bank\b|sparkasse|payment|datenschutz|registergericht|\bhr[ab]\b/;
 
 /** A letterhead may go on with the address or a slogan. */
 const firstPart = (line: string) =>
 	(line.split(/ [—–|·•*-] |[|·•]|, /)[0] ?? '').replace(
-		/^([^\p{L}\d]|\p{Ll}\p{Ll}? )+|[^\p{L}\d.)]+$/gu,
+		/^([^\p{L}\d]|\p{Ll}\p{Ll}? |\p{L} (?![&+]))+|[^\p{L}\d.)]+$/gu,
 		'',
 	);
 
@@ -56,9 +59,7 @@ export function senderVotes(allLines: string[], { ownName }: ReadingContext): Vo
 		.map(firstPart)
 		.filter(isNameLike);
 	const [firm] = lines.flatMap(firmIn);
-	const [site] = lines.flatMap(
-		(line) => /\bwww\. ?([a-z][a-z-]{2,})\.[a-z]{2}/.exec(line)?.[1] ?? [],
-	);
+	const [site] = lines.flatMap((line) => WEB_SITE.exec(line)?.[1] ?? []);
 	// A top line that the page repeats elsewhere is a name and no misread logo.
 	const isRepeated = first && lines.filter((line) => plain(line).includes(plain(first))).length > 1;
 	const votes: Vote<string | undefined>[] = [

@@ -1,4 +1,5 @@
 import { addDays } from '@/domain/days';
+import { supplierKey } from '@/domain/expenses/supplierKey';
 import { type Cents, negate, sum } from '@/domain/money';
 
 import { dateVotes } from './findDate';
@@ -33,8 +34,11 @@ function agreed(
 	return tally(passes.flat().filter(([text]) => readers(text).length >= least))?.value ?? null;
 }
 
-const isSameName = (a: string, b: string) =>
-	a === b || (a.match(/\p{L}{5,}/gu) ?? []).some((word) => b.includes(word));
+/** OCR splits and joins words, so blanks and case do not count. */
+function isSameName(a: string, b: string): boolean {
+	const words = a.match(/\p{L}{5,}/gu) ?? [];
+	return [a, ...words].some((part) => supplierKey(b).includes(supplierKey(part)));
+}
 
 function keyFigures(passes: string[][], source: TextSource, { today }: ReadingContext) {
 	// OCR turns a 0 into an 8; paper from the far future is a misreading.

@@ -1,7 +1,15 @@
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 
-import { createScheduler, createWorker, OEM, PSM, type Scheduler } from 'tesseract.js';
+import {
+	createScheduler,
+	createWorker,
+	type Line,
+	OEM,
+	PSM,
+	type Scheduler,
+	type Word,
+} from 'tesseract.js';
 
 import type { ReadingContext } from '@/domain/reading/reading';
 import { isSettled } from '@/domain/reading/readText';
@@ -14,7 +22,7 @@ const SOFT: Treatment = { width: 800, blur: 1.2, tones: [0.6, 0.9] };
 const PLAIN: Treatment = { width: 1000, blur: 0.8, tones: [0.45, 0.92] };
 
 /** Upright print scores about 80, and print on its side or head about 30. */
-const UPRIGHT_CONFIDENCE = 55;
+const UPRIGHT_CONFIDENCE = 45;
 const NOISE_CONFIDENCE = 40;
 
 async function startEngine() {
@@ -39,13 +47,35 @@ async function startEngines(): Promise<Scheduler> {
 
 let engines: Promise<Scheduler> | undefined;
 
+/** Logos, stains and the paper's edge come out as short or doubtful words at a line's start. */
+function withoutSpecks({ words }: Line): string {
+	const isPrint = ({ text, confidence }: Word) =>
+		/\d\d|\d[.,]\d/.test(text) || confidence >= (/\p{L}{3}/u.test(text) ? 40 : 85);
+	const start = words.findIndex(isPrint);
+	return start < 0
+		? ''
+		: words
+				.slice(start)
+				.map(({ text }) => text)
+				.join(' ');
+}
+
 async function pass(page: Page, treatment: Treatment) {
 	const [scheduler, image] = await Promise.all([
 		(engines ??= startEngines()),
 		treated(page, treatment),
 	]);
-	const { data } = await scheduler.addJob('recognize', image, { rotateAuto: true });
-	return { page, text: data.text, confidence: data.text.trim() ? data.confidence : 0 };
+	const { data } = await scheduler.addJob(
+		'recognize',
+		image,
+		{ rotateAuto: true },
+		{ blocks: true },
+	);
+	const lines = (data.blocks ?? []).flatMap(({ paragraphs }) =>
+		paragraphs.flatMap((one) => one.lines),
+	);
+	const text = lines.map(withoutSpecks).filter(Boolean).join('\n');
+	return { page, text, confidence: text ? data.confidence : 0 };
 }
 
 type Pass = Awaited<ReturnType<typeof pass>>;

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { getDocumentAsync } from 'expo-document-picker';
 import { openSettings } from 'expo-linking';
@@ -40,7 +40,10 @@ async function openCapture(status) {
 	});
 }
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+	const button = await screen.findByRole('button', { name });
+	await act(async () => fireEvent.press(button));
+}
 
 const expectCaptured = (uri) =>
 	waitFor(() =>
