@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { isAmbiguousNumber, parseTypedNumber } from '@/domain/typedNumbers';
 
 it.each([
@@ -30,4 +32,29 @@ it("reads a lone mark before three digits by the reader's custom, and says that 
 		'86375',
 	]);
 	expect(['1.250', '0.250', '1.25'].map(isAmbiguousNumber)).toEqual([true, false, false]);
+});
+
+it('reads back any amount as twelve locales write it', () => {
+	const locales = ['de', 'en-GB', 'tr', 'pl', 'ro', 'hr', 'it', 'es', 'fr', 'ru', 'uk', 'de-CH'];
+	fc.assert(
+		fc.property(
+			fc.integer({ min: -99_999_999_999, max: 99_999_999_999 }),
+			fc.constantFrom(...locales),
+			(cents, locale) => {
+				const typed = (cents / 100).toLocaleString(locale, { minimumFractionDigits: 2 });
+				expect(parseTypedNumber(typed)).toBe((cents / 100).toFixed(2));
+			},
+		),
+		{ seed: 3, numRuns: 2000 },
+	);
+});
+
+it('gives a plain decimal or nothing for any text', () => {
+	const numberLike = fc.string({ unit: fc.constantFrom(...'0123456789.,-+ €e\n') });
+	fc.assert(
+		fc.property(fc.oneof(numberLike, fc.string({ unit: 'binary' })), (typed) => {
+			expect(parseTypedNumber(typed) ?? '0').toMatch(/^-?(0|[1-9]\d*)(\.\d+)?$/);
+		}),
+		{ seed: 3, numRuns: 5000 },
+	);
 });

@@ -1,4 +1,4 @@
-import type { MiddlewareHandler } from 'hono';
+import type { Context, MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import type * as z from 'zod';
 
@@ -18,10 +18,22 @@ type Validator<Where extends Target, Schema extends z.ZodType> = MiddlewareHandl
 /** The schema behind each validator, from which the API's description is generated. */
 export const declaredInputs = new WeakMap<object, { target: Target; schema: z.ZodType }>();
 
+const MOST_DISCARDED_BYTES = 128 * 2 ** 20;
+
+/** A client that is cut off while it sends sees a broken connection, and never our answer. */
+async function discardBody(c: Context): Promise<void> {
+	const isBounded = Number(c.req.header('Content-Length')) <= MOST_DISCARDED_BYTES;
+	if (isBounded) await c.req.raw.body?.pipeTo(new WritableStream());
+	else c.header('Connection', 'close');
+}
+
 export const limitBody = (megabytes: number, field = '', slack = 0) =>
 	bodyLimit({
 		maxSize: megabytes * 2 ** 20 + slack,
-		onError: () => refuse(field, 'bodyLimit', { status: 413, params: { max: megabytes } }),
+		async onError(c) {
+			await discardBody(c);
+			return refuse(field, 'bodyLimit', { status: 413, params: { max: megabytes } });
+		},
 	});
 
 function parseJson(text: string): unknown {

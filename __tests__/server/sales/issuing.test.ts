@@ -34,6 +34,19 @@ it('stores nothing of a finalise that fails at its last step', async () => {
 	expect((await office.finalise(draft)).number).toBe('RE2027-1');
 });
 
+it('says that the disk is full, stores nothing, and goes on once there is room', async () => {
+	const office = await openSales();
+	const draft = await office.draft('invoice');
+	const sqlite = office.services.db.$client;
+	sqlite.pragma(`max_page_count = ${sqlite.pragma('page_count', { simple: true })}`);
+	const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+	expect(await office.refused(draft, 'finalise')).toMatchObject({ status: 507, code: 'diskFull' });
+	logged.mockRestore();
+	expect(await office.reload(draft)).toEqual(draft);
+	sqlite.pragma('max_page_count = 1000000');
+	expect((await office.finalise(draft)).number).toBe('RE2027-1');
+});
+
 it('changes nothing when finalising is repeated, and takes the issue date as the service date', async () => {
 	const office = await openSales();
 	const draft = await office.draft('invoice');
