@@ -50,15 +50,15 @@ async function advance(
 export const startDialog = (scope: Scope, conversation: Conversation<Fetched>) =>
 	advance(scope, randomUUID(), conversation);
 
-function waitingFor(scope: Scope, id: string): Waiting | undefined {
+function waitingFor(scope: Scope, id: string): Waiting {
 	const waiting = waitingDialogs(scope.db).get(id);
-	return waiting?.businessId === scope.businessId ? waiting : undefined;
+	return waiting?.businessId === scope.businessId
+		? waiting
+		: refuse('', 'bankDialogEnded', { status: 404 });
 }
 
 export function endDialog(scope: Scope, id: string): void {
-	const waiting = waitingFor(scope, id);
-	if (!waiting) return;
-	clearTimeout(waiting.expiry);
+	clearTimeout(waitingFor(scope, id).expiry);
 	waitingDialogs(scope.db).delete(id);
 }
 
@@ -71,8 +71,7 @@ function checkAnswer(question: BankQuestion, answer: string): void {
 }
 
 export async function answerDialog(scope: Scope, id: string, answer: string): Promise<DialogStep> {
-	const waiting = waitingFor(scope, id) ?? refuse('', 'bankDialogEnded', { status: 404 });
-	const { question, conversation, askedAt } = waiting;
+	const { question, conversation, askedAt } = waitingFor(scope, id);
 	checkAnswer(question, answer);
 	// A bank counts status requests, and says how long to wait between them.
 	if (

@@ -33,7 +33,8 @@ function claimOf(tx: BankTx, target: Target, share: Share, field: string): Claim
 	const amount = Math.sign(tx.amount) * toCents(share.amount);
 	if (share.paymentId) {
 		const payment = target.recorded.find(({ id }) => id === share.paymentId);
-		if (payment?.amount !== amount) refuse(`${field}.amount`, 'notRecorded', { status: 409 });
+		if (!payment) refuse(`${field}.paymentId`, 'notRecorded', { status: 404 });
+		if (payment.amount !== amount) refuse(`${field}.amount`, 'notRecorded', { status: 409 });
 		return { target, amount, paymentId: payment.id };
 	}
 	const fitting = claimsOn(target, tx.bookingDate, true).find((claim) => claim.amount === amount);
