@@ -1,12 +1,12 @@
 import Sqlite from 'better-sqlite3';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
-import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
-
-import { packagePath } from '@/server/paths';
 
 import { installGuards } from './guards';
+import { upgrade } from './migrations';
 
 export const IN_MEMORY = ':memory:';
+
+const withDrizzle = (sqlite: Sqlite.Database) => drizzle(sqlite, { casing: 'snake_case' });
 
 /** Connects to a database that is already up to date, as a worker does. */
 export function connect(file: string) {
@@ -14,16 +14,27 @@ export function connect(file: string) {
 	sqlite.pragma('journal_mode = WAL');
 	// A reopened WAL file is back at NORMAL, which can lose acknowledged commits in a power cut.
 	sqlite.pragma('synchronous = FULL');
-	return drizzle(sqlite, { casing: 'snake_case' });
+	return withDrizzle(sqlite);
 }
 
 export type Db = ReturnType<typeof connect>;
 
 export function openDatabase(file: string): Db {
 	const db = connect(file);
-	migrate(db, { migrationsFolder: packagePath('drizzle') });
-	installGuards(db.$client);
-	return db;
+	try {
+		upgrade(db);
+		installGuards(db.$client);
+		return db;
+	} catch (error) {
+		db.$client.close();
+		throw error;
+	}
+}
+
+/** A second connection that sees no write made after its first read. The caller closes it. */
+export function openSnapshot({ $client }: Db): Db {
+	const source = $client.memory ? $client.serialize() : $client.name;
+	return withDrizzle(new Sqlite(source, { readonly: true }).exec('begin'));
 }
 
 /** All of `work` is stored, or none. It must not be async. Calls may nest. */

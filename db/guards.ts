@@ -6,11 +6,25 @@ export const RETENTION_YEARS = 10;
 const isRetained = (dayColumn: string) =>
 	`substr(old.${dayColumn}, 1, 4) + ${RETENTION_YEARS} >= strftime('%Y', 'now') + 0`;
 
+const IS_CLOSED = '(select retained_until from businesses where id = new.business_id) is not null';
+
+/** Nobody can sign in to a closed business, but work that began before must not land either. */
+const CLOSED_TO = [
+	'insert on files',
+	'insert on postings',
+	'insert on sales_docs',
+	'update on documents',
+	'update on sales_docs',
+];
+
 const ISSUED_COLUMNS = `type, kind, number, customer_id, customer_name, date, due_date, format,
 	source_id, net_total, vat_total, gross_total, vat_method, tax_date, file_key, pdf_key`;
 
+type Guard = [name: string, on: string, when?: string];
+
 /** What the database itself refuses, whatever a query says: name, statement, condition. */
-const GUARDS: [name: string, on: string, when?: string][] = [
+const GUARDS: Guard[] = [
+	...CLOSED_TO.map((on): Guard => [`closed_${on.replaceAll(' ', '_')}`, on, IS_CLOSED]),
 	['postings_frozen', 'update on postings'],
 	['postings_retained', 'delete on postings', isRetained('booking_date')],
 	['effects_frozen', 'update on effects'],

@@ -2,16 +2,18 @@ import { businesses } from '@/db/tables/business';
 
 import { draftAllDue } from './contracts/contracts';
 import { businessScope, type Scope } from './records/scope';
+import { purgeWhenDue } from './retention/purge';
 import type { Services } from './services';
 
 const HOUR_MS = 3_600_000;
 
 /** What falls due with time alone. Each must do no harm when it is run again. */
 const CHORES: ((scope: Scope) => unknown)[] = [draftAllDue];
+const CHORES_ONCE_CLOSED = [purgeWhenDue];
 
 export function doChores(services: Services): void {
-	for (const { id } of services.db.select({ id: businesses.id }).from(businesses).all()) {
-		for (const chore of CHORES) {
+	for (const { id, retainedUntil } of services.db.select().from(businesses).all()) {
+		for (const chore of retainedUntil ? CHORES_ONCE_CLOSED : CHORES) {
 			try {
 				chore(businessScope(services, id));
 			} catch (error) {

@@ -4,22 +4,15 @@ import { description, name, version } from '@/package.json';
 
 import { DEFAULT_MODEL, installModel } from './assistant/installModel';
 import { modelFolder } from './assistant/languageModel';
+import { lockDataDir } from './backup/lock';
+import { addOperatorCommands } from './commands/operator';
+import { SETTINGS } from './commands/settingsHelp';
 import { readConfig } from './config';
 import { fillWithExample } from './demo/example';
 import { EXAMPLE_LOGIN } from './demo/exampleData';
 import { standInServices } from './demo/standIn';
 import { listen } from './listen';
 import { realServices } from './services';
-
-const SETTINGS = `
-Settings, from the environment:
-  PORT        port to listen on (3000)
-  HOST        address to listen on (127.0.0.1)
-  DATA_DIR    folder of the database (your user's data folder)
-  PUBLIC_URL  address at which customers and staff reach this server
-  SMTP_URL    mail server, such as smtps://user:password@mail.example.org
-  MAIL_FROM   sender address of all mail
-  SIGNUP      "open" lets anyone sign up, "invite" only the first owner and invited people`;
 
 const program = new Command(name).description(description).version(version);
 program.addHelpText('after', SETTINGS);
@@ -29,6 +22,7 @@ program
 	.description('serve the app and its API')
 	.action(async () => {
 		const config = readConfig(process.env);
+		lockDataDir(config);
 		const address = await listen(realServices(config));
 		console.log(`Freelancer Office runs at ${address}\nIts data is in ${config.dataDir}`);
 	});
@@ -54,5 +48,7 @@ program
 		await installModel(folder, source);
 		console.log(`The model is installed in ${folder}`);
 	});
+
+addOperatorCommands(program);
 
 program.parseAsync().catch((error: Error) => program.error(error.message));

@@ -30,10 +30,10 @@ export interface Services {
 
 export const databaseFile = (config: Config): string => join(config.dataDir, 'office.db');
 
-export function realServices(config: Config): Services {
+export function realServices(config: Config, open = openDatabase): Services {
 	mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
 	return {
-		db: openDatabase(databaseFile(config)),
+		db: open(databaseFile(config)),
 		config,
 		isDemo: false,
 		bank: config.fintsProductId ? createFintsConnector(config.fintsProductId) : null,

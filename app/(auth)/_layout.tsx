@@ -9,6 +9,7 @@ export default function AuthLayout() {
 			<Stack.Protected guard={!user}>
 				<Stack.Screen name='sign-in' />
 				<Stack.Screen name='sign-up' />
+				<Stack.Screen name='reset-password' />
 			</Stack.Protected>
 			<Stack.Protected guard={!!user}>
 				<Stack.Screen name='setup' />

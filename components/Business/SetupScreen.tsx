@@ -7,6 +7,7 @@ import { FormProblem } from '@/components/FormProblem';
 import { IconButton } from '@/components/IconButton';
 import { LanguageSelect } from '@/components/LanguageSelect';
 import { Screen } from '@/components/Screen';
+import { DeleteAccountButton } from '@/components/Settings/DeleteAccountButton';
 import { Text } from '@/components/Text';
 import { useSession } from '@/context/SessionContext';
 import { businessInput } from '@/domain/business/schemas';
@@ -75,6 +76,7 @@ export function SetupScreen() {
 						<TaxCard {...card} />
 						<BankCard {...card} />
 						<NumbersCard {...card} />
+						<DeleteAccountButton variant='plain' />
 					</>
 				}
 			/>

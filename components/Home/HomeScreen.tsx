@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Columns } from '@/components/Columns';
+import { RestoreBanner } from '@/components/Restore/RestoreBanner';
 import { Screen } from '@/components/Screen';
 import { useSession } from '@/context/SessionContext';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -12,7 +13,7 @@ import { SalesOverview } from './SalesOverview';
 
 export function HomeScreen() {
 	const { t } = useTranslation();
-	const { isOffice, business } = useSession();
+	const { isOwner, isOffice, business } = useSession();
 	const isWide = useIsWide();
 	const sales = (
 		<>
@@ -22,6 +23,7 @@ export function HomeScreen() {
 	);
 	return (
 		<Screen title={business?.name ?? t('appName')}>
+			{isOwner && <RestoreBanner />}
 			{isOffice ? <Columns main={sales} side={<HomeCards />} /> : <HomeCards />}
 			<ModuleLinks />
 		</Screen>

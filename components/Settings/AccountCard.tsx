@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -7,15 +8,26 @@ import { useSession } from '@/context/SessionContext';
 import { useServerInfo } from '@/hooks/useServerInfo';
 import { signOut } from '@/utils/session';
 
+import { PasswordDialog } from './PasswordDialog';
+
 export function AccountCard() {
-	const { t } = useTranslation(['account', 'checks']);
+	const { t } = useTranslation(['account', 'checks', 'settings']);
 	const { user, business } = useSession();
+	const [isChanging, setIsChanging] = useState(false);
 	return (
 		<Card title={t('account')} icon='person-circle-outline'>
 			<Row label={t('checks:fields.email')} value={user?.email} />
 			<Row label={t('checks:fields.business')} value={business?.name} />
 			<Row label={t('version')} value={useServerInfo()?.version} />
+			<Button
+				variant='outlined'
+				icon='key-outline'
+				label={t('settings:password.change')}
+				needsConnection
+				onPress={() => setIsChanging(true)}
+			/>
 			<Button variant='outlined' icon='log-out-outline' label={t('signOut')} onPress={signOut} />
+			{isChanging && <PasswordDialog onClose={() => setIsChanging(false)} />}
 		</Card>
 	);
 }

@@ -8,6 +8,7 @@ import { useSession } from '@/context/SessionContext';
 
 import { AccountCard } from './AccountCard';
 import { AppearanceCard } from './AppearanceCard';
+import { DataCard } from './DataCard';
 
 export function SettingsScreen() {
 	const { t } = useTranslation(['account', 'common', 'checks']);
@@ -29,6 +30,7 @@ export function SettingsScreen() {
 	const side = (
 		<>
 			<AccountCard />
+			<DataCard />
 		</>
 	);
 	return (

@@ -11,6 +11,10 @@ export const businesses = sqliteTable('businesses', {
 	profile: json<BusinessProfile>().notNull(),
 	regimes: json<Regimes>().notNull(),
 	firstInvoiceNo: integer().notNull(),
+	/** Set when the last owner leaves. The business is read-only until this day, and then purged. */
+	retainedUntil: text(),
+	/** Set by a restore, until the owner has confirmed the last invoice number and export. */
+	restoredAt: text(),
 });
 
 /** The last number given out, per series and year of the issue date. */

@@ -27,3 +27,17 @@ export const codeVerifyInput = z.object({
 });
 
 export const inviteInput = z.object({ email, role: z.enum(ROLES) });
+
+/** A grave step asks again who is there: the password, or a one-time code sent to the account. */
+const proof = z.object({
+	currentPassword: optional(z.string().max(200)),
+	code: optional(z.string().trim().max(20)),
+});
+
+export type Proof = z.infer<typeof proof>;
+
+export const passwordChangeInput = proof.extend({ newPassword });
+
+export const passwordResetInput = codeVerifyInput.extend({ newPassword });
+
+export const deletionInput = proof.extend({ closesBusiness: z.boolean().optional() });

@@ -46,7 +46,7 @@ export async function sendCode(services: Services, email: string, language: stri
  * Anyone can sign up under any address, so its first proof ends the password and sign-ins made
  * before, unless the proof comes from one of those sign-ins.
  */
-function markProved(services: Services, user: User, token: string): void {
+export function markProved(services: Services, user: User, token: string): void {
 	if (user.verifiedAt) return;
 	const isSamePerson = findCaller(services, token)?.user.id === user.id;
 	if (!isSamePerson) endAllSessions(services, user.id);
@@ -57,23 +57,24 @@ function markProved(services: Services, user: User, token: string): void {
 		.run();
 }
 
+/** Gives a function that uses the code up, and says whether it was right and still unused. */
+export async function checkCode(services: Services, email: string, code: string) {
+	const { db } = services;
+	const isCurrent = and(eq(loginCodes.email, email), gt(loginCodes.expiresAt, timeNow(services)));
+	const hash = db.select().from(loginCodes).where(isCurrent).get()?.codeHash;
+	const isRight = await isPassword(code.replaceAll(' ', ''), hash);
+	const isThisCode = eq(loginCodes.codeHash, hash ?? '');
+	return () => isRight && db.delete(loginCodes).where(isThisCode).run().changes > 0;
+}
+
 export async function logInByCode(
 	services: Services,
 	{ email, code, inviteToken }: z.infer<typeof codeVerifyInput>,
 	currentToken: string,
 ): Promise<string> {
-	const { db } = services;
-	const isCurrent = and(eq(loginCodes.email, email), gt(loginCodes.expiresAt, timeNow(services)));
-	const hash = db.select().from(loginCodes).where(isCurrent).get()?.codeHash;
-	const isRight = await isPassword(code.replaceAll(' ', ''), hash);
+	const spendCode = await checkCode(services, email, code);
 	return atomically(services, () => {
-		const isUnused =
-			isRight &&
-			db
-				.delete(loginCodes)
-				.where(eq(loginCodes.codeHash, hash ?? ''))
-				.run().changes;
-		if (!isUnused) refuse('code', 'wrongCode', { status: 401 });
+		if (!spendCode()) refuse('code', 'wrongCode', { status: 401 });
 		if (!mayEnter(services, email)) refuse('email', 'signupClosed', { status: 403 });
 		const user = findUser(services, email) ?? createUser(services, { email });
 		markProved(services, user, currentToken);

@@ -1,4 +1,4 @@
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 
 import { preparedOnce } from '@/db/connection';
 import { members, sessions, users } from '@/db/tables/accounts';
@@ -60,6 +60,8 @@ export function endSession({ db }: Services, token: string): void {
 		.run();
 }
 
-export function endAllSessions({ db }: Services, userId: string): void {
-	db.delete(sessions).where(eq(sessions.userId, userId)).run();
+export function endAllSessions({ db }: Services, userId: string, exceptToken = ''): void {
+	db.delete(sessions)
+		.where(and(eq(sessions.userId, userId), ne(sessions.tokenHash, hashToken(exceptToken))))
+		.run();
 }

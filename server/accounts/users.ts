@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 
 import { members, users } from '@/db/tables/accounts';
+import { businesses } from '@/db/tables/business';
 import type { Role } from '@/domain/accounts/schemas';
 import { insertRecord } from '@/server/records/records';
 import { businessScope } from '@/server/records/scope';
@@ -18,9 +19,10 @@ export const findUser = ({ db }: Services, email: string): User | undefined =>
 export const memberOf = ({ db }: Services, user: User) =>
 	db.select().from(members).where(eq(members.userId, user.id)).get();
 
-/** The first owner can always sign up. */
+/** The first owner can always sign up, but not on a server that still holds a closed business. */
 export const isSignupOpen = ({ db, config }: Services): boolean =>
-	config.isSignupOpen || !db.select({ id: users.id }).from(users).limit(1).get();
+	config.isSignupOpen ||
+	[users, businesses].every((table) => !db.select({ id: table.id }).from(table).limit(1).get());
 
 export const createUser = (
 	services: Services,

@@ -13,6 +13,7 @@ import {
 	previewQuery,
 } from '@/domain/datev/schemas';
 import { listQuery, versionOnly } from '@/domain/fields';
+import { refuseWhileRestored } from '@/server/backup/afterRestore';
 import { getBusiness } from '@/server/business/business';
 import { allowOwner, type ApiEnv } from '@/server/http/access';
 import { download } from '@/server/http/download';
@@ -66,6 +67,7 @@ export const exportRoutes = new Hono<ApiEnv>()
 		c.json(listExports(c.var.scope, c.req.valid('query'))),
 	)
 	.post('/datev', allowOwner, body(exportInput), async (c) => {
+		refuseWhileRestored(c.var.scope);
 		const record = await runExport(c.var.scope, c.req.valid('json'));
 		return record ? c.json(exportView(c.var.scope, record), 201) : c.json(NOTHING_TO_EXPORT, 200);
 	})

@@ -7,9 +7,11 @@ export interface Download {
 	bytes: Uint8Array;
 }
 
+export const downloadHeaders = ({ name, contentType }: Omit<Download, 'bytes'>) => ({
+	'Content-Type': contentType,
+	'Content-Disposition': contentDisposition(name),
+});
+
 /** Whatever the bytes are, the browser saves them and never runs them as a page. */
-export const download = (c: Context, { name, contentType, bytes }: Download) =>
-	c.body(bytes as Uint8Array<ArrayBuffer>, 200, {
-		'Content-Type': contentType,
-		'Content-Disposition': contentDisposition(name),
-	});
+export const download = (c: Context, file: Download) =>
+	c.body(file.bytes as Uint8Array<ArrayBuffer>, 200, downloadHeaders(file));

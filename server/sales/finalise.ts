@@ -1,5 +1,6 @@
 import { salesDocs } from '@/db/tables/sales';
 import { newToken } from '@/server/accounts/secrets';
+import { refuseWhileRestored } from '@/server/backup/afterRestore';
 import { refuse } from '@/server/http/refusal';
 import { logEvent } from '@/server/records/events';
 import { updateRecord } from '@/server/records/records';
@@ -37,5 +38,6 @@ export const issueQuote = (scope: Scope, id: string, version?: number): Promise<
 export async function finalise(scope: Scope, id: string, version?: number): Promise<SalesDoc> {
 	const { type } = getDoc(scope, id);
 	if (type === 'quote') refuse('type', 'wrongType', { status: 409 });
+	refuseWhileRestored(scope);
 	return issue(scope, id, version, type === 'credit' ? CREDIT_RULES : INVOICE_RULES);
 }

@@ -38,7 +38,7 @@ export function memberNames({ db, businessId }: Scope): Map<string, string> {
 	return new Map(rows.map(({ id, name }) => [id, name]));
 }
 
-const isOwner = ({ role, active }: Member) => role === 'owner' && active;
+export const isOwner = ({ role, active }: Member) => role === 'owner' && active;
 
 function checkChange(scope: Scope, before: Member, after: Member): void {
 	const others = scope.db

@@ -1,0 +1,1 @@
+export const RESET_COMMAND = 'freelancer-office reset-password';
