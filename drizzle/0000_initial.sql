@@ -112,7 +112,9 @@ CREATE TABLE `businesses` (
 	`created_at` text NOT NULL,
 	`profile` text NOT NULL,
 	`regimes` text NOT NULL,
-	`first_invoice_no` integer NOT NULL
+	`first_invoice_no` integer NOT NULL,
+	`retained_until` text,
+	`restored_at` text
 );
 --> statement-breakpoint
 CREATE TABLE `counters` (
