@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
 import { TextField } from '@/components/Fields';
-import { FormProblem } from '@/components/FormProblem';
 import { LinkCard } from '@/components/LinkCard';
 import { Screen } from '@/components/Screen';
 import type { Adviser } from '@/utils/api/datev';
@@ -13,6 +12,7 @@ import { BooksCard } from './BooksCard';
 import { ContentCard } from './ContentCard';
 import { IdentityFields } from './IdentityFields';
 import { QuestionSheetButton } from './QuestionSheetButton';
+import { SaveButton } from './SaveButton';
 import { useAdviserForm } from './useAdviserForm';
 
 interface AdviserSettingsProps {
@@ -20,20 +20,13 @@ interface AdviserSettingsProps {
 }
 
 export function AdviserSettings({ adviser }: AdviserSettingsProps) {
-	const { t } = useTranslation(['datev', 'common']);
+	const { t } = useTranslation('datev');
 	const { form, handleSave } = useAdviserForm(adviser);
 	const { control } = form;
 	const footer = (
-		<>
-			<FormProblem form={form} />
-			<Button
-				label={t('common:save')}
-				onPress={handleSave}
-				isBusy={form.isSubmitting}
-				needsConnection
-				className='w-full max-w-sm self-center'
-			/>
-		</>
+		<View className='w-full max-w-md gap-2 self-center'>
+			<SaveButton form={form} handleSave={handleSave} />
+		</View>
 	);
 	return (
 		<Screen title={t('adviser.title')} backTo='/taxes' footer={footer}>

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { SubmitContext } from '@/components/Fields/Input';
-import { FormProblem } from '@/components/FormProblem';
 import { Text } from '@/components/Text';
 import type { Adviser } from '@/utils/api/datev';
 
 import { IdentityFields } from './IdentityFields';
 import { QuestionSheetButton } from './QuestionSheetButton';
+import { SaveButton } from './SaveButton';
 import { useAdviserForm } from './useAdviserForm';
 
 interface FirstSetupProps {
@@ -16,7 +15,7 @@ interface FirstSetupProps {
 }
 
 export function FirstSetup({ adviser }: FirstSetupProps) {
-	const { t } = useTranslation(['datev', 'common']);
+	const { t } = useTranslation('datev');
 	const { form, handleSave } = useAdviserForm(adviser);
 	return (
 		<Card title={t('adviser.start')} icon='briefcase-outline'>
@@ -24,13 +23,7 @@ export function FirstSetup({ adviser }: FirstSetupProps) {
 			<SubmitContext value={handleSave}>
 				<IdentityFields control={form.control} />
 			</SubmitContext>
-			<FormProblem form={form} />
-			<Button
-				label={t('common:save')}
-				onPress={handleSave}
-				isBusy={form.isSubmitting}
-				needsConnection
-			/>
+			<SaveButton form={form} handleSave={handleSave} />
 			<QuestionSheetButton />
 		</Card>
 	);

@@ -2,6 +2,7 @@ import { unzipSync } from 'fflate';
 
 import { expect, newEmail, PASSWORD, test, visibleText } from '@/__tests__/browser/support';
 import { readPackage } from '@/__tests__/support/datevFiles';
+import { BUSINESS } from '@/__tests__/support/samples';
 
 import { downloadBy } from './download';
 
@@ -29,16 +30,15 @@ async function signUp(page) {
 	await press(page, 'Create account');
 	await fill(page, { Name: 'Deniz Yılmaz', 'E-mail': newEmail(), Password: PASSWORD });
 	await press(page, 'Create account');
+	const { name, address, taxNumber, iban } = BUSINESS;
+	await fill(page, { 'Company name': name, 'Tax number (Steuernummer)': taxNumber, IBAN: iban });
 	await fill(page, {
-		'Company name': 'Malerbetrieb Yılmaz',
-		'Street and number': 'Farbgasse 4',
-		Postcode: '80331',
-		Town: 'München',
-		'Tax number (Steuernummer)': '198/113/10010',
-		IBAN: 'DE02 1203 0000 0000 2020 51',
+		'Street and number': address.street,
+		Postcode: address.postcode,
+		Town: address.city,
 	});
 	await press(page, 'Finish setup');
-	await expect(page.getByRole('heading', { name: 'Malerbetrieb Yılmaz' })).toBeVisible();
+	await expect(page.getByRole('heading', { name })).toBeVisible();
 }
 
 async function sendQuote(page) {
