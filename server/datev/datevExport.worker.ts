@@ -5,7 +5,9 @@ import type { Scope } from '@/server/records/scope';
 import { buildPackage } from './buildPackage';
 import type { Job, Report } from './inBackground';
 
-const report = (message: Report) => process.send?.(message);
+// Sending fails once the server is gone, and then nobody wants the package.
+const report = (message: Report) =>
+	process.send?.(message, (error: Error | null) => error && process.exit());
 
 process.once('disconnect', () => process.exit());
 process.once('message', async ({ databaseFile, actor, selection }: Job) => {

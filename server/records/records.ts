@@ -1,9 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
 
-import { eq, getTableName } from 'drizzle-orm';
+import { eq, getTableName, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { atomically } from '@/db/connection';
+import { atomically, preparedOnce } from '@/db/connection';
 import { createRequests } from '@/db/tables/records';
 import { refuse } from '@/server/http/refusal';
 
@@ -22,12 +22,26 @@ export type Values<Table extends RecordTable> = Omit<
 // Drizzle cannot infer through a generic table, so these functions widen it and cast the result.
 const widen = (table: RecordTable) => table;
 
-export const findRecord = <Table extends RecordTable>(scope: Scope, table: Table, id: string) =>
-	scope.db
-		.select()
-		.from(widen(table))
-		.where(visible(scope, table, eq(table.id, id)))
-		.get() as Row<Table> | undefined;
+const MOST_LOOK_UPS = 500;
+const lookUpsOf = preparedOnce(
+	() => new Map<string, { get: (values: { id: string }) => unknown }>(),
+);
+
+/** Most actions look up several records, so each caller's statement is built only once. */
+export function findRecord<Table extends RecordTable>(scope: Scope, table: Table, id: string) {
+	const lookUps = lookUpsOf(scope.db);
+	const key = [getTableName(table), scope.businessId, scope.role, scope.memberId].join();
+	const lookUp =
+		lookUps.get(key) ??
+		scope.db
+			.select()
+			.from(widen(table))
+			.where(visible(scope, table, eq(table.id, sql.placeholder('id'))))
+			.prepare();
+	if (lookUps.size >= MOST_LOOK_UPS) lookUps.clear();
+	lookUps.set(key, lookUp);
+	return lookUp.get({ id }) as Row<Table> | undefined;
+}
 
 /** A record that the caller may not see is a 404 like a missing one. `field` names an id in a body. */
 export const getRecord = <Table extends RecordTable>(
