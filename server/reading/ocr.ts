@@ -22,7 +22,7 @@ const SOFT: Treatment = { width: 800, blur: 1.2, tones: [0.6, 0.9] };
 const PLAIN: Treatment = { width: 1000, blur: 0.8, tones: [0.45, 0.92] };
 
 /** Upright print scores about 80, and print on its side or head about 30. */
-const UPRIGHT_CONFIDENCE = 45;
+const UPRIGHT_CONFIDENCE = 55;
 const NOISE_CONFIDENCE = 40;
 
 async function startEngine() {
@@ -75,7 +75,8 @@ async function pass(page: Page, treatment: Treatment) {
 		paragraphs.flatMap((one) => one.lines),
 	);
 	const text = lines.map(withoutSpecks).filter(Boolean).join('\n');
-	return { page, text, confidence: text ? data.confidence : 0 };
+	// Print on its side can come out as single signs of which the engine is fairly sure.
+	return { page, text, confidence: /\p{L}{4}/u.test(text) ? data.confidence : 0 };
 }
 
 type Pass = Awaited<ReturnType<typeof pass>>;

@@ -11,7 +11,7 @@ const ATTACHMENT_LIMIT = 25 * 2 ** 20;
 
 // Node 20 lacks this, and pdf.js then draws every page of text blank.
 if (!Reflect.has(ArrayBuffer.prototype, 'transferToFixedLength')) {
-	Object.defineProperty(ArrayBuffer.prototype, 'transferToFixedLength', {
+	Reflect.defineProperty(ArrayBuffer.prototype, 'transferToFixedLength', {
 		value(this: ArrayBuffer, length = this.byteLength) {
 			const copy = new Uint8Array(length);
 			copy.set(new Uint8Array(this).subarray(0, length));

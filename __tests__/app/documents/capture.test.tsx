@@ -15,7 +15,7 @@ jest.mock('expo-camera', () => {
 			useImperativeHandle(ref, () => ({
 				takePictureAsync: async () => ({ uri: 'file:///shot.jpg' }),
 			}));
-			useEffect(onCameraReady, []);
+			useEffect(() => onCameraReady(), [onCameraReady]);
 			return null;
 		},
 	};
