@@ -3,15 +3,26 @@
 const childOf = (node: unknown, name: string): unknown =>
 	typeof node === 'object' && node !== null ? Reflect.get(node, name) : undefined;
 
+const stepsByPath = new Map<string, string[][]>();
+
+/** A statement asks for the same few paths in each of thousands of entries. */
+function stepsOf(path: string): string[][] {
+	const steps = stepsByPath.get(path) ?? path.split('/').map((step) => step.split('|'));
+	stepsByPath.set(path, steps);
+	return steps;
+}
+
+function collect(node: unknown, steps: string[][], depth: number, found: unknown[]): unknown[] {
+	const names = steps[depth];
+	if (Array.isArray(node)) for (const each of node) collect(each, steps, depth, found);
+	else if (node === undefined) return found;
+	else if (names) for (const name of names) collect(childOf(node, name), steps, depth + 1, found);
+	else found.push(node);
+	return found;
+}
+
 /** Every node under a path such as `Party/Name`. A step may offer several names: `New|Old`. */
-export const all = (node: unknown, path: string): unknown[] =>
-	path
-		.split('/')
-		.map((step) => step.split('|'))
-		.reduce(
-			(nodes, names) => nodes.flatMap((each) => names.flatMap((name) => childOf(each, name) ?? [])),
-			[node],
-		);
+export const all = (node: unknown, path: string): unknown[] => collect(node, stepsOf(path), 0, []);
 
 export const textOf = (node: unknown): unknown => childOf(node, '#text') ?? node;
 

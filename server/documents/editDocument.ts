@@ -1,12 +1,14 @@
+import { and, eq, isNotNull, notExists } from 'drizzle-orm';
 import type * as z from 'zod';
 
 import { atomically } from '@/db/connection';
 import { documents } from '@/db/tables/documents';
+import { files } from '@/db/tables/files';
 import type { documentPatch } from '@/domain/documents/schemas';
 import { refuse } from '@/server/http/refusal';
 import { logEvent } from '@/server/records/events';
 import { deleteRecord } from '@/server/records/records';
-import type { Scope } from '@/server/records/scope';
+import { type Scope, visible } from '@/server/records/scope';
 
 import { changeDocument, type Document, fileFields, refuseIfBooked } from './documents';
 
@@ -32,12 +34,26 @@ export function fileAway(scope: Scope, document: Document): Document {
 	});
 }
 
+/** Only an upload goes, and only if no other document or bank import stands on it. */
+function dropUnusedUpload(scope: Scope, fileKey: string): void {
+	const users = scope.db
+		.select({ id: documents.id })
+		.from(documents)
+		.where(eq(documents.fileKey, fileKey));
+	const isUpload = and(isNotNull(files.memberId), eq(files.isOwnerOnly, false));
+	scope.db
+		.delete(files)
+		.where(visible(scope, files, eq(files.id, fileKey), isUpload, notExists(users)))
+		.run();
+}
+
 export function deleteDocument(scope: Scope, document: Document): void {
 	if (document.serial !== null) refuse('status', 'documentRetained', { status: 409 });
 	if (scope.role === 'field' && document.status === 'filed')
 		refuse('', 'forbidden', { status: 403 });
 	atomically(scope, () => {
 		deleteRecord(scope, documents, document.id);
+		if (document.fileKey) dropUnusedUpload(scope, document.fileKey);
 		logEvent(scope, document.id, 'documentDeleted', { fileName: document.fileName });
 	});
 }

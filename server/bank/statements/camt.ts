@@ -12,6 +12,7 @@ const parser = new XMLParser({
 	parseTagValue: false,
 	htmlEntities: true,
 	ignoreAttributes: false,
+	jPath: false,
 });
 
 function signedAmount(node: unknown, place: number): Cents {
