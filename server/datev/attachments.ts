@@ -1,12 +1,13 @@
-import { extname } from 'node:path';
+import { extname, parse } from 'node:path';
 
 import { eq, isNull, sql } from 'drizzle-orm';
 
-import { documents } from '@/db/tables/documents';
+import { documentReadings, documents } from '@/db/tables/documents';
 import { files } from '@/db/tables/files';
 import { salesDocs } from '@/db/tables/sales';
 import { asciiName } from '@/domain/datev/text';
 import { type Scope, visible } from '@/server/records/scope';
+import { renderIncomingInvoice } from '@/templates/datev/incomingInvoice';
 
 import { isAnyOf } from './partners';
 
@@ -22,7 +23,8 @@ export const documentsWithoutFile = (scope: Scope): string[] =>
 export interface Attachment {
 	guid: string;
 	isOutgoing: boolean;
-	files: { key: string; name: string; size: number }[];
+	/** Stored under a key, or made for the package. */
+	files: ({ name: string; size: number } & ({ key: string } | { bytes: Uint8Array }))[];
 }
 
 const fileColumns = {
@@ -56,8 +58,29 @@ function filesOf(scope: Scope, guids: string[]) {
 	];
 }
 
+/** Gives each incoming invoice that is bare XML a PDF view beside it. */
+async function addViews(scope: Scope, attachments: Attachment[]): Promise<void> {
+	const { documentId, reading } = documentReadings;
+	const incoming = new Map(
+		attachments.filter((one) => !one.isOutgoing).map((one) => [one.guid, one.files]),
+	);
+	const isBare = sql`${documentId} in ${isAnyOf([...incoming.keys()])} and not ${reading} ->> 'hasPage'`;
+	for (const found of scope.db
+		.select()
+		.from(documentReadings)
+		.where(visible(scope, documentReadings, isBare))
+		.all()) {
+		const own = incoming.get(found.documentId);
+		if (!own?.[0] || !found.reading.invoice) continue;
+		const bytes = await renderIncomingInvoice(found.reading.invoice, scope.today);
+		const stem = parse(own[0].name).name;
+		own[0].name = `${stem}.xml`;
+		own.push({ name: `${stem}.pdf`, size: bytes.length, bytes });
+	}
+}
+
 /** In the order of `guids`. An XRechnung has two files, its XML and its PDF view. */
-export function attachmentsOf(scope: Scope, guids: string[]): Attachment[] {
+export async function attachmentsOf(scope: Scope, guids: string[]): Promise<Attachment[]> {
 	const places = new Map(guids.map((guid, index) => [guid, index]));
 	const attachments: Attachment[] = [];
 	for (const { guid, isOutgoing, title, key, size, ...file } of filesOf(scope, guids)) {
@@ -67,5 +90,6 @@ export function attachmentsOf(scope: Scope, guids: string[]): Attachment[] {
 		attachments[place] ??= { guid, isOutgoing, files: [] };
 		attachments[place].files.push({ key, size, name: `${stem}.${extension || 'bin'}` });
 	}
+	await addViews(scope, attachments);
 	return attachments.filter(Boolean);
 }

@@ -55,7 +55,7 @@ export async function buildPackage(
 	const due = dueRows(scope, selection);
 	const { settings } = due.arrangement;
 	const { files, guids, rowCount, balances } = csvFiles(scope, due, selection, report('rows'));
-	const attachments = settings.withDocuments ? attachmentsOf(scope, guids) : [];
+	const attachments = settings.withDocuments ? await attachmentsOf(scope, guids) : [];
 	const documents = documentPackages(scope, settings, attachments, report('documents'));
 	report('package')(0);
 	const cover = coverOf(scope, selection, due);

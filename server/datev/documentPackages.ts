@@ -22,8 +22,8 @@ function flatZip(scope: Scope, settings: AdviserSettings, attachments: Attachmen
 	}));
 	const index = strToU8(documentIndex({ ...settings, createdAt }, listed));
 	const entries: NamedFiles = { 'document.xml': index };
-	for (const { key, name } of attachments.flatMap(({ files }) => files)) {
-		entries[name] = readFile(scope, key).bytes;
+	for (const file of attachments.flatMap(({ files }) => files)) {
+		entries[file.name] = 'key' in file ? readFile(scope, file.key).bytes : file.bytes;
 	}
 	return zipSync(entries, { level: 0, mtime: createdAt });
 }
