@@ -43,6 +43,12 @@
 			body div:has(> [role='searchbox']:focus) {
 				outline: 2px solid var(--action);
 			}
+			body ::placeholder {
+				color: var(--muted);
+			}
+			body [dir='rtl'] :placeholder-shown {
+				direction: rtl;
+			}
 		</style>
 	</head>
 	<body>

@@ -9,7 +9,7 @@ interface FigureCardProps extends FigureProps {
 
 export function FigureCard({ note, href, ...figure }: FigureCardProps) {
 	return (
-		<Card href={href} isAlert={figure.tone === 'danger'} className='grow basis-36'>
+		<Card href={href} isAlert={figure.tone === 'danger'} className='min-w-[150px] grow'>
 			<Figure {...figure} />
 			<Text variant='caption' tone='muted' className='-mt-2'>
 				{note}
