@@ -1,4 +1,5 @@
 import { berlinDay } from '@/domain/days';
+import { day } from '@/domain/fields';
 import { sum, toCents, unpackGross } from '@/domain/money';
 
 import type { Reading } from './reading';
@@ -21,6 +22,7 @@ export function readTillCode(code: string): Partial<Reading> | null {
 		/^\d+$/.test(end) ? Number(end) * 1000 : end.replace(/(?<=:[\d.]+)(?<![+-]\d\d:\d\d)$/, 'Z'),
 	);
 	if (version !== 'V0' || !amounts || Number.isNaN(time.getTime())) return null;
+	const docDate = day.safeParse(berlinDay(time)).data ?? null;
 	const parts = amounts.split('_').map((one, at) => ({ vatRate: RATES[at], gross: toCents(one) }));
 	const used = parts.filter(({ gross }) => gross !== 0);
 	const known = used.flatMap(({ vatRate, gross }) =>
@@ -31,7 +33,7 @@ export function readTillCode(code: string): Partial<Reading> | null {
 		source: 'tillCode',
 		kind: 'receipt',
 		letterType: 'receipt',
-		docDate: berlinDay(time),
+		docDate,
 		currency: 'EUR',
 		gross: sum(used.map(({ gross }) => gross)),
 		vat: shares.length ? sum(shares.map(({ vat }) => vat)) : null,

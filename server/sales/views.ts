@@ -17,34 +17,23 @@ import { isUndoable } from './payments';
 import { settlementsOf } from './receivables';
 import { quoteLink } from './sending';
 
-/** A document as lists show it. */
+/** A document as lists show it, without the columns that only the server reads. */
 export function docSummary({ today }: Scope, doc: SalesDoc) {
-	const { id, version, type, kind, number, customerId, customerName, title, date } = doc;
 	const {
-		dueDate,
-		validUntil,
-		format,
-		sourceId,
-		replacesId,
-		fileKey,
-		pdfKey,
-		sentAt,
-		reminderLevel,
+		businessId,
+		jobId,
+		origin,
+		linkToken,
+		search,
+		vatMethod,
+		taxDate,
+		retentionTotal,
+		retentionRelease,
+		...shown
 	} = doc;
 	return {
-		...{ id, version, type, kind, number, customerId, customerName, title, date },
-		...{
-			dueDate,
-			validUntil,
-			format,
-			sourceId,
-			replacesId,
-			fileKey,
-			pdfKey,
-			sentAt,
-			reminderLevel,
-		},
-		issueDate: isDraft(doc) ? null : date,
+		...shown,
+		issueDate: isDraft(doc) ? null : doc.date,
 		status: statusOn(doc, today),
 		isExpiringSoon: isExpiringSoon(doc, today),
 		netTotal: toDecimal(doc.netTotal),
