@@ -1,7 +1,7 @@
 import type { Finding } from '@/domain/findings';
 import { ApiError } from '@/utils/api/errors';
 import { notifyError } from '@/utils/notices';
-import { outboxEntries } from '@/utils/outbox';
+import { discardWaiting, outboxEntries } from '@/utils/outbox';
 import { createStore } from '@/utils/store';
 
 import type { DraftForm } from './draftForm';
@@ -92,9 +92,11 @@ export function createAutosave(
 	/** Returns what to call when the editor closes. */
 	function start() {
 		const stopReading = reading.subscribe(schedule);
-		const stopOutbox = outboxEntries.subscribe(() => {
-			if (state.get() === 'queued' && !writer.isWaiting()) void run(true);
-		});
+		const followOutbox = () => {
+			if (state.get() === 'queued' && writer.isAnswered()) void run(true);
+		};
+		const stopOutbox = outboxEntries.subscribe(followOutbox);
+		followOutbox();
 		if (!isHandedOver()) schedule();
 		return () => {
 			stopReading();
@@ -129,7 +131,7 @@ export function createAutosave(
 		isClosed = true;
 		await running;
 		state.set(writer.restingState());
-		await dropKeptInput(writer.id);
+		await Promise.all([dropKeptInput(writer.id), discardWaiting(writer.id)]);
 	}
 
 	return { state, start, keep, idle: () => run(false), saveNow, noteConflict, overwrite, close };

@@ -11,7 +11,7 @@ import { createDraftWriter } from './draftWriter';
 import { createLineActions } from './lineActions';
 import type { OpenedDraft } from './openDraft';
 import { createProblems } from './problems';
-import { changesToFollow, proposalFor } from './proposals';
+import { changesToFollow, isSmallBusinessOn, proposalFor } from './proposals';
 import type { EditorValues } from './values';
 import { createView } from './view';
 
@@ -33,11 +33,18 @@ export function createEditor(form: UseFormReturn<EditorValues>, opened: OpenedDr
 		[i18n.t(`editor:types.${type}`), customer.get()?.name].filter(Boolean).join(' · ');
 	const writer = createDraftWriter({ id, type, base, label });
 	const autosave = createAutosave(draft, writer, problems.mark);
+	if (doc && doc.status !== 'draft') autosave.state.set('gone');
 
 	function propose() {
 		const next = proposalFor({ ...opened, customer: customer.get() }, draft.values());
 		if (type !== 'credit') draft.set(changesToFollow(draft.values(), proposal.get(), next));
 		proposal.set(next);
+	}
+
+	/** The server stores no VAT for a small business, so the totals must not show any. */
+	function dropVatIfExempt() {
+		const isExempt = type !== 'credit' && isSmallBusinessOn(opened, draft.values());
+		if (isExempt && draft.values().taxMode === 'standard') draft.set({ taxMode: 'smallBusiness' });
 	}
 
 	/** What was chosen for one customer's taxes and references never passes to another. */
@@ -55,8 +62,11 @@ export function createEditor(form: UseFormReturn<EditorValues>, opened: OpenedDr
 		const stopWatching = draft.watch((field) => {
 			problems.forget(field);
 			if (TAX_DAY_FIELDS.includes(field)) propose();
+			// Deferred, or the inputs would hear of this change after its correction.
+			if ([...TAX_DAY_FIELDS, 'taxMode'].includes(field)) queueMicrotask(dropVatIfExempt);
 		});
 		const stopSaving = autosave.start();
+		dropVatIfExempt();
 		return () => {
 			stopWatching();
 			stopSaving();

@@ -2,7 +2,7 @@ import type { Content, DocType } from '@/domain/sales/content';
 import { unwrap } from '@/utils/api/client';
 import { ApiError } from '@/utils/api/errors';
 import { docsApi, type SalesDoc } from '@/utils/api/sales';
-import { outboxEntries, saveOrQueue } from '@/utils/outbox';
+import { discardWaiting, outboxEntries, saveOrQueue } from '@/utils/outbox';
 
 import type { Base } from './keptInput';
 import { contentOf, fingerprintOf } from './reading';
@@ -28,10 +28,16 @@ export function createDraftWriter({ id, type, label, base }: Draft) {
 		const request =
 			version === null
 				? ({ method: 'POST', path: '/docs', body: { ...content, id, type } } as const)
-				: ({ method: 'PATCH', path: `/docs/${id}`, body: { ...content, version } } as const);
+				: ({ method: 'PATCH', path: `/docs/${id}`, body: { ...content, type, version } } as const);
 		const saved = await saveOrQueue<SalesDoc>({ kind: 'salesDoc', id, label: label(), ...request });
 		isQueued = saved.isQueued;
 		version = saved.record?.version ?? version ?? 1;
+	}
+
+	/** A waiting write keeps the version that it started from, so it must make way. */
+	async function moveOnTo(stored: SalesDoc) {
+		await discardWaiting(id);
+		version = stored.version;
 	}
 
 	/** A version moved by a write of our own, whose answer we never saw, is no conflict. */
@@ -39,7 +45,7 @@ export function createDraftWriter({ id, type, label, base }: Draft) {
 		if (!(error instanceof ApiError) || !['stale', 'idTaken'].includes(error.code)) throw error;
 		const stored = await fetchDoc(id);
 		if (!ours.includes(fingerprintOf(contentOf(stored)))) throw error;
-		version = stored.version;
+		await moveOnTo(stored);
 	}
 
 	async function write(content: Content, beforeSending: () => void) {
@@ -59,13 +65,15 @@ export function createDraftWriter({ id, type, label, base }: Draft) {
 		base: (): Base => ({ version, ours }),
 		holds: (fingerprint: string) => ours.length === 1 && ours[0] === fingerprint,
 		isWaiting: () => !!waitingEntry(id),
+		/** The outbox has sent it, or has been refused. */
+		isAnswered: () => !waitingEntry(id) || !!waitingEntry(id)?.refusal,
 		restingState() {
 			if (version === null) return 'untouched';
 			return isQueued ? 'queued' : 'saved';
 		},
 		async takeLatestVersion() {
 			const stored = await fetchDoc(id);
-			version = stored.version;
+			await moveOnTo(stored);
 			ours = [fingerprintOf(contentOf(stored))];
 		},
 	} as const;

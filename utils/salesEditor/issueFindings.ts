@@ -19,13 +19,17 @@ export function issueFindings(
 	const buyer = editor.customer.get();
 	if (!content) return findings;
 	if (!buyer || !seller) return findingIf(!content.customerId, 'customerId', 'required');
-	const dated = { ...content, issueDate: content.issueDate ?? today };
-	const sides = { seller, buyer, number: null, quote: null, corrects: null };
+	// The server fills these in when it issues the document, so their absence is no fault.
+	const buyerReference = content.buyerReference ?? buyer.leitwegId;
+	const dated = { ...content, buyerReference, issueDate: content.issueDate ?? today };
+	const named = { ...seller, contactName: seller.contactName ?? seller.name };
+	const sides = { seller: named, buyer, number: null, quote: null, corrects: null };
 	const letter: Letter = { ...sides, kind: editor.kind, content: dated, figures };
 	const { smallBusiness } = regimeOn(seller.regimes, taxDayOf(content, today));
 	return [
 		...checkLetter(letter),
 		...(editor.type === 'invoice' ? checkTaxMode(letter, smallBusiness) : []),
-		...checkEInvoice(letter),
+		// A credit note goes to the buyer as its invoice named them, which only the server knows.
+		...(editor.type === 'invoice' ? checkEInvoice(letter) : []),
 	];
 }

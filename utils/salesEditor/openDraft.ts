@@ -10,7 +10,7 @@ import { queryClient } from '@/utils/api/queryClient';
 import type { SalesDoc } from '@/utils/api/sales';
 
 import { waitingEntry } from './draftWriter';
-import { type Base, dropKeptInput, readKeptInput } from './keptInput';
+import { type Base, readKeptInput } from './keptInput';
 import { type Circumstances, proposalFor } from './proposals';
 import { contentOf, fingerprintOf } from './reading';
 import { type EditorValues, toValues } from './values';
@@ -57,10 +57,10 @@ async function findDraft({ id, start }: DraftAddress) {
 	const doc = await (start || kept || waiting ? loading.catch(orNothing) : loading);
 	const source = waiting ? ({ ...doc, ...waiting } as SalesDoc) : doc;
 	const input = kept ?? (source && startFrom(source, source.version ?? 1));
-	return { doc, input, type: source?.type };
+	return { doc, input, type: source?.type, isUnsaved: Boolean(kept ?? waiting) };
 }
 
-/** All that the editor starts from, or null if the document has been issued. */
+/** All that the editor starts from, or null if the document is issued and nothing typed is left over. */
 export async function openDraft(address: DraftAddress): Promise<OpenedDraft | null> {
 	const { id, start } = address;
 	const [found, { regimes }, texts = []] = await Promise.all([
@@ -69,7 +69,7 @@ export async function openDraft(address: DraftAddress): Promise<OpenedDraft | nu
 		latest(textsQuery).catch(orNothing),
 	]);
 	const doc = found?.doc;
-	if (doc && doc.status !== 'draft') return dropKeptInput(id).then(() => null);
+	if (doc && doc.status !== 'draft' && !found.isUnsaved) return null;
 	const customerId = found?.input ? found.input.values.customerId : start?.customerId;
 	const customer = customerId ? await latest(customerQuery(customerId)).catch(orNothing) : null;
 	const type = found?.type ?? start?.type ?? 'invoice';

@@ -24,12 +24,16 @@ function defaultTexts({ type, texts }: Circumstances, language: LetterLanguage) 
 	return { intro, closing, terms };
 }
 
+const dayOf = (dates: Dates) => taxDayOf(dates, berlinDay(new Date()));
+
+export const isSmallBusinessOn = ({ regimes }: Circumstances, dates: Dates) =>
+	regimeOn(regimes, dayOf(dates)).smallBusiness;
+
 /** The fields that follow from the customer and the day. */
 export function proposalFor(circumstances: Circumstances, dates: Dates) {
-	const { customer, regimes } = circumstances;
-	const day = taxDayOf(dates, berlinDay(new Date()));
+	const { customer } = circumstances;
 	return {
-		taxMode: proposeTaxMode(customer, regimeOn(regimes, day).smallBusiness, day),
+		taxMode: proposeTaxMode(customer, isSmallBusinessOn(circumstances, dates), dayOf(dates)),
 		format: DEFAULT_FORMATS[customer?.kind ?? 'b2c'],
 		buyerReference: customer?.leitwegId ?? null,
 		...defaultTexts(circumstances, customer?.language ?? 'de'),
