@@ -43,7 +43,7 @@
 			body div:has(> [role='searchbox']:focus) {
 				outline: 2px solid var(--action);
 			}
-			body ::placeholder {
+			body .font-sans::placeholder {
 				color: var(--muted);
 			}
 			body [dir='rtl'] :placeholder-shown {
