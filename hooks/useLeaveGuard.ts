@@ -19,10 +19,12 @@ export const confirmDiscard = () =>
 	});
 
 /** Asks before the screen, or the browser tab, closes on unsaved input. */
-export function useLeaveGuard(hasUnsavedInput: boolean) {
+export function useLeaveGuard(hasUnsavedInput: boolean, onDiscard?: () => Promise<void>) {
 	const navigation = useNavigation();
 	usePreventRemove(hasUnsavedInput, async ({ data }) => {
-		if (await confirmDiscard()) navigation.dispatch(data.action);
+		if (!(await confirmDiscard())) return;
+		await onDiscard?.();
+		navigation.dispatch(data.action);
 	});
 	useEffect(() => {
 		if (!hasUnsavedInput || Platform.OS !== 'web') return;

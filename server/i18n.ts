@@ -1,9 +1,15 @@
 import { createInstance, type i18n as I18n } from 'i18next';
 
+import ar from '@/locales/ar';
 import de from '@/locales/de';
 import en from '@/locales/en';
+import es from '@/locales/es';
+import it from '@/locales/it';
+import ru from '@/locales/ru';
+import tr from '@/locales/tr';
+import uk from '@/locales/uk';
 
-const resources = { de, en };
+const resources = { ar, de, en, es, it, ru, tr, uk };
 const instances = new Map<string, I18n>();
 
 export const SERVER_LANGUAGES = Object.keys(resources);

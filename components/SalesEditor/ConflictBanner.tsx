@@ -22,7 +22,7 @@ export function ConflictBanner({ onReopen }: ConflictBannerProps) {
 	const { t } = useTranslation('editor');
 	const { autosave, reading, type, sourceId } = useEditor();
 	const state = useStore(autosave.state);
-	useLeaveGuard(isStuck(state));
+	useLeaveGuard(isStuck(state), autosave.dropInput);
 	const overwrite = useAction(autosave.overwrite);
 	const reopen = useAction(autosave.close, { onSuccess: onReopen });
 	const saveAsNew = useAction(async () => {

@@ -11,8 +11,8 @@ import { AppearanceCard } from './AppearanceCard';
 import { DataCard } from './DataCard';
 
 export function SettingsScreen() {
-	const { t } = useTranslation(['account', 'common', 'checks']);
-	const { isOwner } = useSession();
+	const { t } = useTranslation(['account', 'common', 'checks', 'editor']);
+	const { isOwner, isOffice } = useSession();
 	const main = (
 		<>
 			{isOwner && (
@@ -21,6 +21,14 @@ export function SettingsScreen() {
 					icon='business'
 					title={t('checks:fields.business')}
 					description={t('business.summary')}
+				/>
+			)}
+			{isOffice && (
+				<LinkCard
+					href='/settings/texts'
+					icon='text'
+					title={t('editor:texts.title')}
+					description={t('editor:texts.summary')}
 				/>
 			)}
 			<AppearanceCard />

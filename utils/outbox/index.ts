@@ -18,6 +18,10 @@ const RETRY_EVERY_MS = 30_000;
 export const outboxEntries = createStore<OutboxEntry[]>([]);
 
 let current: Sender | undefined;
+let lastAccount = '';
+
+/** Whose input is on the screen. It outlasts the sign-in, since a form closes after that has ended. */
+export const inputOwner = () => lastAccount;
 
 /** A form is waiting for these, so they are neither listed nor sent in the background. */
 const beingSaved = new Set<string>();
@@ -77,6 +81,7 @@ export function openOutbox(account: string) {
 		outboxEntries.set([]);
 	}
 	current = sender;
+	lastAccount = account;
 	void publish(sender).then(syncOutbox);
 	return close;
 }

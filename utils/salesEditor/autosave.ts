@@ -128,11 +128,27 @@ export function createAutosave(
 
 	/** For a draft that is issued, deleted or given up: nothing more is saved or kept. */
 	async function close() {
+		await dropInput();
+		await discardWaiting(writer.id);
+	}
+
+	/** Gives up only what could not be saved; what waits in the outbox still goes. */
+	async function dropInput() {
 		isClosed = true;
 		await running;
 		state.set(writer.restingState());
-		await Promise.all([dropKeptInput(writer.id), discardWaiting(writer.id)]);
+		await dropKeptInput(writer.id);
 	}
 
-	return { state, start, keep, idle: () => run(false), saveNow, noteConflict, overwrite, close };
+	return {
+		state,
+		start,
+		keep,
+		idle: () => run(false),
+		saveNow,
+		noteConflict,
+		overwrite,
+		close,
+		dropInput,
+	};
 }

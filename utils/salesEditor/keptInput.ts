@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { inputOwner } from '@/utils/outbox';
+
 import type { EditorValues } from './values';
 
 /** What the server is known to hold of a draft. */
@@ -16,7 +18,7 @@ interface KeptInput {
 	base: Base;
 }
 
-const keyOf = (id: string) => `input:${id}`;
+const keyOf = (id: string) => `input ${inputOwner()} ${id}`;
 
 export async function readKeptInput(id: string): Promise<KeptInput | null> {
 	return JSON.parse((await AsyncStorage.getItem(keyOf(id))) ?? 'null');
