@@ -43,6 +43,7 @@
 			body div:has(> [role='searchbox']:focus) {
 				outline: 2px solid var(--action);
 			}
+			body .font-sans:placeholder-shown,
 			body .font-sans::placeholder {
 				color: var(--muted);
 			}
