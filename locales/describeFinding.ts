@@ -36,6 +36,11 @@ export function fieldLabel(i18n: I18n, field: string): string {
 	}).join(', ');
 }
 
+/** These stand for the record as a whole, and nobody types them. */
+const UNLABELLED = ['id', 'version'];
+
 /** The field's label and what is wrong with it. */
-export const findingMessage = (i18n: I18n, finding: Finding): string =>
-	[fieldLabel(i18n, finding.field), findingText(i18n, finding)].filter(Boolean).join(': ');
+export function findingMessage(i18n: I18n, finding: Finding): string {
+	const label = UNLABELLED.includes(finding.field) ? '' : fieldLabel(i18n, finding.field);
+	return [label, findingText(i18n, finding)].filter(Boolean).join(': ');
+}

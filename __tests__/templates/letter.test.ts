@@ -164,3 +164,13 @@ it('makes a file name without path or special signs', () => {
 	const letter = letterOf({ kind: 'confirmation', number: 'A/B*2027-4.2' });
 	expect(letterFileName(letter, 'pdf')).toBe('Auftragsbestaetigung_A-B-2027-4.2.pdf');
 });
+
+it.each(['correction', 'cancellation'])(
+	'a %s lowers the labour cost and certifies none',
+	async (kind) => {
+		const lines = [item('Tür', '1', '100.00', { labourPercent: '70' })];
+		const text = await printed({ kind, buyer: HOUSEHOLD, lines });
+		expect(text).toContain('Die Arbeitskosten nach § 35a EStG mindern sich um 83,30 €.');
+		expect(text).not.toContain('Arbeitskosten der Gesamtleistung');
+	},
+);

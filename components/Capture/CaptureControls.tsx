@@ -22,7 +22,7 @@ export function CaptureControls() {
 	const handleCamera = async () => setIsAiming(await camera.request());
 	// No web page can open the browser's settings, so there the link says how to get to them.
 	const handleSettings = () => (Platform.OS === 'web' ? setIsHelping(true) : openSettings());
-	const other = { variant: 'outlined', isDisabled: isBusy, className: 'grow basis-32' } as const;
+	const other = { variant: 'outlined', isDisabled: isBusy, className: 'grow' } as const;
 	return (
 		<>
 			<Card>

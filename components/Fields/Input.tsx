@@ -32,7 +32,7 @@ export function Input({
 				placeholderTextColor={colors.muted}
 				textAlignVertical={input.multiline ? 'top' : 'center'}
 				onSubmitEditing={input.multiline ? undefined : () => submit?.()}
-				className={`${inputLook({ error, isDisabled })} ${input.multiline ? 'min-h-24 py-3' : ''}`}
+				className={`web:placeholder:italic ${inputLook({ error, isDisabled })} ${input.multiline ? 'min-h-24 py-3' : ''}`}
 				{...input}
 			/>
 		</FieldFrame>

@@ -1,4 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
 
 import { FieldFrame, inputLook } from './FieldFrame';
 import type { SelectProps } from './Select';
@@ -14,24 +17,29 @@ export function Select<Value>({ options, value, onChange, ...frame }: SelectProp
 	};
 	return (
 		<FieldFrame {...frame}>
-			<select
-				aria-label={frame.label}
-				aria-invalid={!!frame.error}
-				disabled={frame.isDisabled}
-				value={keyOf(value)}
-				onChange={({ target }) => handleChange(target.value)}
-				className={`truncate ${inputLook(frame)}`}>
-				{!find(keyOf(value)) && (
-					<option value={keyOf(value)} disabled>
-						{t('choose')}
-					</option>
-				)}
-				{options.map((option) => (
-					<option key={keyOf(option.value)} value={keyOf(option.value)}>
-						{option.label}
-					</option>
-				))}
-			</select>
+			<View className='justify-center'>
+				<select
+					aria-label={frame.label}
+					aria-invalid={!!frame.error}
+					disabled={frame.isDisabled}
+					value={keyOf(value)}
+					onChange={({ target }) => handleChange(target.value)}
+					className={`appearance-none truncate pe-9 ${inputLook(frame)}`}>
+					{!find(keyOf(value)) && (
+						<option value={keyOf(value)} disabled>
+							{t('choose')}
+						</option>
+					)}
+					{options.map((option) => (
+						<option key={keyOf(option.value)} value={keyOf(option.value)}>
+							{option.label}
+						</option>
+					))}
+				</select>
+				<View className='pointer-events-none absolute end-3'>
+					<Icon name='chevron-down' size={16} />
+				</View>
+			</View>
 		</FieldFrame>
 	);
 }

@@ -89,6 +89,12 @@ export const convertInput = z
 		path: ['percent'],
 		...says('percentOrAmount'),
 	})
+	// Ignoring the share would draft an invoice for the whole order.
+	.refine((input) => input.kind === 'downPayment' || !(input.percent ?? input.net), {
+		path: ['kind'],
+		...says('oneOf'),
+		params: { values: 'downPayment' },
+	})
 	.refine((input) => input.kind !== 'part' || input.lines, {
 		path: ['lines'],
 		...says('required'),

@@ -1,6 +1,11 @@
 import { isItem } from '@/domain/sales/content';
 import type { Letter } from '@/domain/sales/letter';
-import { asksForPayment, hasWithdrawalNotice, isInvoice } from '@/domain/sales/letterFacts';
+import {
+	asksForPayment,
+	hasWithdrawalNotice,
+	isCreditNote,
+	isInvoice,
+} from '@/domain/sales/letterFacts';
 import { defaultWithdrawalNotice, withdrawalContact } from '@/domain/sales/withdrawalNotice';
 
 import { present, wordingOf } from './wording';
@@ -32,6 +37,7 @@ export function labourNoteOf(letter: Letter): string | null {
 	const { labour } = letter.figures;
 	if (!labour) return null;
 	const { money } = format;
+	if (isCreditNote(letter)) return words.labourCredited(money(labour.gross));
 	return labour.vat === 0
 		? words.labourWithoutVat(money(labour.gross))
 		: words.labour(money(labour.net), money(labour.vat), money(labour.gross));

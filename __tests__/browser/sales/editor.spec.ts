@@ -105,3 +105,13 @@ test('a draft written offline reaches the server afterwards', async ({ page, con
 		.poll(async () => (await owner.get('/docs')).items)
 		.toMatchObject([{ netTotal: '2469.12' }]);
 });
+
+test("a line's units and details can be used on a small phone", async ({ page, owner }) => {
+	await page.setViewportSize({ width: 360, height: 560 });
+	await startInvoice(page, owner);
+	await page.getByRole('combobox', { name: 'Unit' }).click();
+	await expect(page.getByRole('option', { name: 'Monat' })).toBeInViewport();
+	await page.getByRole('option', { name: 'Monat' }).click();
+	await button(page, 'More details').click();
+	expect((await page.getByLabel('Labour share').boundingBox()).width).toBeGreaterThan(100);
+});

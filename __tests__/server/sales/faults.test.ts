@@ -244,3 +244,23 @@ it('the Skonto line of an XRechnung has its exact form', async () => {
 	const xml = await office.get(`/files/${(await office.invoice(terms)).fileKey}`);
 	expect(xml.toString()).toContain('#SKONTO#TAGE=10#PROZENT=2.00#\n');
 });
+
+it('a share given for anything but a down payment is refused, not billed in full', async () => {
+	const office = await openSales();
+	const quote = await office.order({ lines: [line('1', '1000.00')] });
+	for (const body of [{ percent: '30' }, { kind: 'final', net: '300.00' }]) {
+		expect(await office.refused(quote, 'convert', body)).toMatchObject({
+			field: 'kind',
+			message: expect.stringContaining('downPayment'),
+		});
+	}
+});
+
+it('a refusal of the whole record reads as a plain sentence', async () => {
+	const office = await openSales();
+	await office.draft('invoice');
+	expect(await office.refusal('DELETE', `/customers/${office.customer.id}`)).toMatchObject({
+		field: 'id',
+		message: 'This customer has documents. Archive it instead.',
+	});
+});

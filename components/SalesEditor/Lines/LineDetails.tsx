@@ -42,7 +42,7 @@ export function LineDetails({ rowKey, isTable }: LineDetailsProps) {
 						<Spot
 							key={part}
 							field={`${at}.${part}`}
-							className={`justify-end ${isTable ? HALF : 'flex-1'}`}>
+							className={`justify-end ${isTable ? HALF : 'min-w-32 flex-1'}`}>
 							<NumberField control={control} name={`${at}.${part}`} />
 						</Spot>
 					))}

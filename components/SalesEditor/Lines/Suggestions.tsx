@@ -1,5 +1,5 @@
 import { type MouseEvent, useImperativeHandle } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -27,6 +27,12 @@ const KEEP_FOCUS: object = {
 	onMouseDown: (event: MouseEvent) => event.preventDefault(),
 };
 
+/** A list that opens beneath the last visible row would be hidden behind the footer. */
+function bringIntoView(list: View | null) {
+	if (Platform.OS === 'web' && list instanceof HTMLElement)
+		list.scrollIntoView({ block: 'nearest' });
+}
+
 /** Nothing is marked at first, so that Enter keeps what was typed. */
 export function Suggestions({ label, combobox, suggestions, isCompact }: SuggestionsProps) {
 	const { listId, activeId, setActiveId, setOpen, keys } = combobox;
@@ -48,6 +54,7 @@ export function Suggestions({ label, combobox, suggestions, isCompact }: Suggest
 	return (
 		<View
 			{...KEEP_FOCUS}
+			ref={isCompact ? bringIntoView : undefined}
 			id={listId}
 			aria-label={label}
 			className={`overflow-hidden rounded-md border border-outline bg-background ${isCompact ? 'flex-row flex-wrap' : ''}`}>

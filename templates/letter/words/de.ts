@@ -79,6 +79,7 @@ export const de = {
 		`Arbeitskosten der Gesamtleistung nach § 35a EStG: ${gross} (${net} netto und ${vat} USt.).`,
 	labourWithoutVat: (gross: string) =>
 		`Arbeitskosten der Gesamtleistung nach § 35a EStG: ${gross}.`,
+	labourCredited: (gross: string) => `Die Arbeitskosten nach § 35a EStG mindern sich um ${gross}.`,
 	keepTwoYears:
 		'Als Privatperson sind Sie verpflichtet, diese Rechnung und den Zahlungsbeleg zwei Jahre lang aufzubewahren (§ 14b Abs. 1 UStG).',
 	consumerDefault:

@@ -81,6 +81,7 @@ export const en: Words = {
 	labour: (net, vat, gross) =>
 		`Labour cost of the whole job under § 35a EStG: ${gross} (${net} net and ${vat} VAT).`,
 	labourWithoutVat: (gross) => `Labour cost of the whole job under § 35a EStG: ${gross}.`,
+	labourCredited: (gross) => `The labour cost under § 35a EStG is reduced by ${gross}.`,
 	keepTwoYears:
 		'As a private customer you must keep this invoice and your proof of payment for two years (§ 14b (1) UStG).',
 	consumerDefault:
