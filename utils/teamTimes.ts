@@ -1,7 +1,7 @@
 import type { Day, Instant } from '@/domain/days';
 import { dayAt, type Span, timeAt } from '@/domain/team/berlinTime';
 
-import type { Formats } from './format';
+import type { Formats } from '@/locales/format';
 
 export const WEEKDAY = { weekday: 'short', day: 'numeric', month: 'short' } as const;
 
