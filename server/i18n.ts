@@ -4,12 +4,16 @@ import ar from '@/locales/ar';
 import de from '@/locales/de';
 import en from '@/locales/en';
 import es from '@/locales/es';
+import fr from '@/locales/fr';
+import hr from '@/locales/hr';
 import it from '@/locales/it';
+import pl from '@/locales/pl';
+import ro from '@/locales/ro';
 import ru from '@/locales/ru';
 import tr from '@/locales/tr';
 import uk from '@/locales/uk';
 
-const resources = { ar, de, en, es, it, ru, tr, uk };
+const resources = { ar, de, en, es, fr, hr, it, pl, ro, ru, tr, uk };
 const instances = new Map<string, I18n>();
 
 export const SERVER_LANGUAGES = Object.keys(resources);

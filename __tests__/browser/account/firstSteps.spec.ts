@@ -132,7 +132,10 @@ test('an ended sign-in leads back to the sign-in screen', async ({ page, owner }
 	await page.getByRole('searchbox').fill('a');
 	await fill(page, { 'E-mail': owner.email, Password: 'not the password' });
 	await press(page, 'Sign in');
-	await expect(page.getByLabel('Password')).toHaveAttribute('aria-invalid', 'true');
+	await expect(page.getByLabel('Password', { exact: true })).toHaveAttribute(
+		'aria-invalid',
+		'true',
+	);
 	await takeShots(page, 'sign-in');
 	await fill(page, { Password: PASSWORD });
 	await page.keyboard.press('Enter');

@@ -40,7 +40,7 @@ async function addTime(page, start, end) {
 
 async function signIn(page, { email }) {
 	await page.getByLabel('E-mail').fill(email);
-	await page.getByLabel('Password').fill(PASSWORD);
+	await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
 	await press(page, 'Sign in');
 	await expect(page.getByRole('heading', { name: BUSINESS.name })).toBeVisible();
 }

@@ -90,6 +90,7 @@ test('a credit note is edited and finalised in the same editor', async ({ page, 
 	const { id, stored } = await openDraft(page, owner, 'invoice');
 	await pressAndConfirm(page, 'Finalise');
 	await stored((doc) => doc.status).toBe('finalised');
+	await expect(page.getByRole('heading', { name: /^Invoice RE/ })).toBeVisible();
 	await page.goto(`/sales/${(await owner.post(`/docs/${id}/credit`)).id}/edit`);
 	await row(page, 2).getByLabel('Quantity').fill('1');
 	await pressAndConfirm(page, 'Finalise');
