@@ -32,8 +32,9 @@ function keysNeededIn(language) {
 
 const folders = readdirSync('locales').filter((name) => !name.includes('.'));
 
-it('has a folder only for languages that the app names, and the server speaks each', () => {
-	expect(LANGUAGES).toEqual(expect.arrayContaining(folders));
+it('has a folder for each of the twelve languages, and the server speaks each', () => {
+	expect(folders).toHaveLength(12);
+	expect([...LANGUAGES].sort()).toEqual(folders);
 	expect([...SERVER_LANGUAGES].sort()).toEqual(folders);
 });
 
